@@ -1,0 +1,53 @@
+const { readdirSync } = require('node:fs');
+const { parse } = require('node:path');
+
+// Each file here stands in for the native package of the same name.
+const STAND_INS = '__tests__/support/native';
+const standIns = Object.fromEntries(
+  readdirSync(`${__dirname}/${STAND_INS}`).map((file) => [
+    `^${parse(file).name.replace('+', '/')}$`,
+    `<rootDir>/${STAND_INS}/${file}`,
+  ]),
+);
+
+// Packages that ship only as ES modules or as React Native source.
+const TRANSFORMED = [
+  '@?react-native',
+  '@?expo',
+  '@react-navigation',
+  '@neaps',
+  'standard-navigation',
+  'd3-',
+  'internmap',
+  'p-timeout',
+  'nanoid',
+  'i18n-js',
+  'make-plural',
+];
+const shared = {
+  transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED.join('|')})`],
+  modulePathIgnorePatterns: ['<rootDir>/.stryker-tmp', '<rootDir>/dist'],
+};
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      ...shared,
+      displayName: 'rules',
+      testMatch: ['<rootDir>/__tests__/{lib,scripts}/**/*.test.ts'],
+      transform: { '\\.[cm]?[jt]s$': ['babel-jest', { presets: ['babel-preset-expo'] }] },
+    },
+    {
+      ...shared,
+      displayName: 'app',
+      preset: 'jest-expo',
+      resolver: 'react-native-worklets/jest/resolver',
+      testMatch: ['<rootDir>/__tests__/**/*.test.{ts,tsx}'],
+      testPathIgnorePatterns: ['<rootDir>/__tests__/(lib|scripts)/'],
+      moduleNameMapper: standIns,
+      setupFiles: ['react-native-gesture-handler/jestSetup'],
+      setupFilesAfterEnv: ['<rootDir>/__tests__/support/setUp.ts'],
+    },
+  ],
+};
