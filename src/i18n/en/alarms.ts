@@ -1,0 +1,36 @@
+export const alarms = {
+  drag: { title: 'Anchor dragging', body: 'The boat is outside her swing circle.' },
+  sector: { title: 'In the no-go sector', body: 'The boat has swung into the water you marked.' },
+  creep: { title: 'Anchor may be moving', body: 'The boat has gone beyond her usual swing.' },
+  gpsLost: { title: 'GPS lost', body: 'GPS lost or anchor watch stopped. Open the app and check the boat.' },
+  cannotSave: {
+    title: 'Cannot save the watch',
+    body: 'Storage is failing. The watch goes on, but only while the app stays open.',
+  },
+  battery: { title: 'Battery low', body: 'Plug the phone in, or the anchor watch will die with it.' },
+  unarmed: { title: 'Not watching yet', body: 'The anchor is marked, but the watch has not been started.' },
+  timer: { title: 'Watch timer', body: 'Time to look around.' },
+  rehearsal: { title: 'Alarm test', body: 'This is how loud the alarm will be.' },
+  answer: {
+    silence: 'Silence 60 s',
+    acknowledge: 'Acknowledge',
+    later: 'Remind me in 10 min',
+    stopTest: 'Stop the test',
+  },
+  alsoRinging: 'Also ringing: {{titles}}',
+  practice: 'Practice, not your boat',
+  failed: {
+    notification: 'The notification could not be sent.',
+    sound: 'The alarm sound could not be played.',
+    vibration: 'The phone could not vibrate.',
+  },
+  sound: { foghorn: 'Foghorn', bell: 'Ship’s bell', klaxon: 'Klaxon', chime: 'Chime' },
+  channel: {
+    foghorn: 'Alarm: foghorn',
+    bell: 'Alarm: ship’s bell',
+    klaxon: 'Alarm: klaxon',
+    warble: 'GPS lost or watch stopped',
+    pips: 'Anchor may be moving',
+    chime: 'Timer, battery and storm',
+  },
+};

@@ -1,0 +1,39 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { SPACE } from '../theme/sizes';
+import { usePalette } from '../theme/theme';
+
+type Props = PropsWithChildren<{
+  chart: ReactNode;
+  /** Stays in view under the dock. */
+  actions?: ReactNode;
+  /** The least share of the height that the chart keeps when stacked. */
+  chartShare?: `${number}%`;
+}>;
+
+/** A chart edge to edge, with its dock (the children) underneath, or in a side panel in landscape. */
+export function ChartFrame({ chart, actions, chartShare = '45%', children }: Props) {
+  const { width, height } = useWindowDimensions();
+  const { divider } = usePalette();
+  const beside = width > height;
+  return (
+    <View style={[styles.fill, beside && styles.row]}>
+      <View style={[styles.fill, !beside && { minHeight: chartShare }]}>{chart}</View>
+      <View style={[beside ? styles.panel : styles.dock, { borderColor: divider }]}>
+        <ScrollView contentContainerStyle={styles.inside} keyboardShouldPersistTaps="handled">
+          {children}
+        </ScrollView>
+        {!!actions && <View style={[styles.inside, styles.actions]}>{actions}</View>}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  row: { flexDirection: 'row' },
+  dock: { flexShrink: 1, borderTopWidth: 1 },
+  panel: { width: '30%', minWidth: 340, maxWidth: 400, borderLeftWidth: 1 },
+  inside: { paddingHorizontal: SPACE.md, paddingVertical: SPACE.sm, gap: SPACE.sm },
+  actions: { paddingTop: 0 },
+});

@@ -1,0 +1,40 @@
+import { useRef } from 'react';
+import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import { t } from '../i18n';
+import { writeCause } from '../i18n/write';
+import { PRESSED_OPACITY, TOUCH_DP } from '../theme/sizes';
+import { toast } from './toast';
+
+/** What a tap does. While its promise is pending further taps are ignored, and a failure is shown. */
+export type Tap = () => unknown;
+
+type Props = Omit<PressableProps, 'onPress' | 'style'> & { onPress: Tap; style?: StyleProp<ViewStyle> };
+
+export function Touchable({ onPress, style, disabled, role = 'button', ...rest }: Props) {
+  const busy = useRef(false);
+  async function press() {
+    if (busy.current) return;
+    try {
+      const result = onPress();
+      if (!(result instanceof Promise)) return;
+      busy.current = true;
+      await result;
+    } catch (error) {
+      toast(t('common.failed', { cause: writeCause(error) }), { tone: 'danger' });
+    } finally {
+      busy.current = false;
+    }
+  }
+  return (
+    <Pressable
+      role={role}
+      disabled={disabled}
+      onPress={() => void press()}
+      style={({ pressed }) => [
+        { minHeight: TOUCH_DP, minWidth: TOUCH_DP, opacity: disabled ? 0.45 : pressed ? PRESSED_OPACITY : 1 },
+        style,
+      ]}
+      {...rest}
+    />
+  );
+}
