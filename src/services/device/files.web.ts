@@ -1,0 +1,57 @@
+import type { Files } from './files';
+
+const objectUrls = new Map<string, string>();
+
+async function locate(path: string, create: boolean) {
+  const names = ['files', ...path.split('/')];
+  let folder = await navigator.storage.getDirectory();
+  for (const name of names.slice(0, -1)) folder = await folder.getDirectoryHandle(name, { create });
+  return { folder, name: names.at(-1) as string };
+}
+
+function unlessMissing(error: unknown) {
+  if (error instanceof DOMException && error.name === 'NotFoundError') return null;
+  throw error;
+}
+
+function forget(path: string) {
+  for (const [known, url] of objectUrls) {
+    if (known !== path && !known.startsWith(`${path}/`)) continue;
+    URL.revokeObjectURL(url);
+    objectUrls.delete(known);
+  }
+}
+
+async function store(path: string, data: Blob) {
+  const { folder, name } = await locate(path, true);
+  try {
+    await data.stream().pipeTo(await (await folder.getFileHandle(name, { create: true })).createWritable());
+  } catch (error) {
+    await files.remove(path);
+    throw error;
+  }
+  objectUrls.delete(path);
+}
+
+async function objectUrlOf(path: string) {
+  const { folder, name } = await locate(path, false);
+  const url = URL.createObjectURL(await (await folder.getFileHandle(name)).getFile());
+  objectUrls.set(path, url);
+  return url;
+}
+
+export const files: Files = {
+  write: (path, bytes) => store(path, new Blob([bytes as BlobPart])),
+  copyIn: async (pickedUri, path) => store(path, await (await fetch(pickedUri)).blob()),
+  uriOf: async (path) => objectUrls.get(path) ?? objectUrlOf(path).catch(unlessMissing),
+  async remove(path) {
+    forget(path);
+    await locate(path, false)
+      .then(({ folder, name }) => folder.removeEntry(name, { recursive: true }))
+      .catch(unlessMissing);
+  },
+  async freeBytes() {
+    const { quota = 0, usage = 0 } = await navigator.storage.estimate();
+    return quota - usage;
+  },
+};

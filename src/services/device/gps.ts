@@ -1,0 +1,73 @@
+import * as Location from 'expo-location';
+import * as TaskManager from 'expo-task-manager';
+import { Linking, Platform } from 'react-native';
+import { t } from '../../i18n';
+import { FIX_INTERVAL_MS, type Report } from '../../lib/fix/fix';
+import { reportOf } from '../../lib/fix/report';
+
+export type LocationAccess = 'unasked' | 'granted' | 'denied' | 'approximate' | 'off';
+
+export type Gps = {
+  access: () => Promise<LocationAccess>;
+  /** Shows the system's prompt, if it still can. */
+  ask: () => Promise<void>;
+  /** Missing where the app cannot open them. */
+  openSettings?: () => Promise<void>;
+  defineTask: (deliver: (reports: Report[]) => Promise<void>) => void;
+  /** Only from the foreground. Starting again is harmless, and revives a task that has died. */
+  startTask: () => Promise<void>;
+  stopTask: () => Promise<void>;
+  /** Fixes while the app is in front; gives the function that stops them. */
+  watch: (deliver: (reports: Report[]) => void) => Promise<() => void>;
+};
+
+/** The OS knows the task by this name, so it never changes. */
+const TASK = 'boat-position';
+
+const options = () => ({
+  // Every other preset brings a distance filter, and a boat at rest would report nothing.
+  accuracy: Location.Accuracy.BestForNavigation,
+  timeInterval: FIX_INTERVAL_MS,
+  mayShowUserSettingsDialog: false,
+  ...(Platform.OS === 'android' && { distanceInterval: 0 }),
+});
+
+const reportsOf = (locations: Location.LocationObject[]) =>
+  locations.map(({ timestamp, coords }) => reportOf(timestamp, coords));
+
+export const gps: Gps = {
+  async access() {
+    if (!(await Location.hasServicesEnabledAsync())) return 'off';
+    const { granted, status, android, ios } = await Location.getForegroundPermissionsAsync();
+    if (!granted) return status === Location.PermissionStatus.UNDETERMINED ? 'unasked' : 'denied';
+    return android?.accuracy === 'fine' || ios?.accuracy === 'full' ? 'granted' : 'approximate';
+  },
+  ask: async () => void (await Location.requestForegroundPermissionsAsync()),
+  openSettings: () => Linking.openSettings(),
+  defineTask: (deliver) =>
+    TaskManager.defineTask<{ locations?: Location.LocationObject[] } | null>(TASK, ({ data }) =>
+      deliver(reportsOf(data?.locations ?? [])),
+    ),
+  startTask: () =>
+    Location.startLocationUpdatesAsync(TASK, {
+      ...options(),
+      // The native default is to pause, whatever the types say, and nothing would resume it.
+      pausesUpdatesAutomatically: false,
+      activityType: Location.ActivityType.OtherNavigation,
+      showsBackgroundLocationIndicator: true,
+      foregroundService: {
+        notificationTitle: t('common.location.serviceTitle'),
+        notificationBody: t('common.location.serviceBody'),
+        killServiceOnDestroy: false,
+      },
+    }),
+  async stopTask() {
+    if (await Location.hasStartedLocationUpdatesAsync(TASK)) await Location.stopLocationUpdatesAsync(TASK);
+  },
+  async watch(deliver) {
+    const subscription = await Location.watchPositionAsync(options(), (location) =>
+      deliver(reportsOf([location])),
+    );
+    return () => subscription.remove();
+  },
+};
