@@ -27,6 +27,7 @@ module.exports = defineConfig([
       'no-param-reassign': 'error',
       // The type checker does these, and faster.
       'import/namespace': 'off',
+      'import/no-unresolved': 'off',
       'import/default': 'off',
       'import/no-named-as-default': 'off',
       'import/no-named-as-default-member': 'off',
@@ -47,6 +48,11 @@ module.exports = defineConfig([
         message: 'Device modules belong under services/.',
       }),
     },
+  },
+  {
+    // React Navigation learns the routes by declaration merging.
+    files: ['src/navigation/**'],
+    rules: { '@typescript-eslint/no-empty-object-type': 'off' },
   },
   {
     files: ['src/services/**'],
@@ -74,5 +80,8 @@ module.exports = defineConfig([
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
   // Playwright's fixtures call a function named `use`.
-  { files: ['e2e/**', 'bench/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
+  {
+    files: ['e2e/**', 'bench/**'],
+    rules: { 'react-hooks/rules-of-hooks': 'off', 'no-empty-pattern': 'off' },
+  },
 ]);

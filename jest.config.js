@@ -46,6 +46,7 @@ module.exports = {
       testMatch: ['<rootDir>/__tests__/**/*.test.{ts,tsx}'],
       testPathIgnorePatterns: ['<rootDir>/__tests__/(lib|scripts)/'],
       moduleNameMapper: standIns,
+      transform: { '\\.wav$': '<rootDir>/__tests__/support/soundTransform.js' },
       setupFiles: ['react-native-gesture-handler/jestSetup'],
       setupFilesAfterEnv: ['<rootDir>/__tests__/support/setUp.ts'],
     },

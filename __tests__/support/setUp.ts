@@ -1,0 +1,19 @@
+import { loadSqlite } from './native/expo-sqlite';
+import { resetPhone } from './phone';
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('expo-font', () => ({ useFonts: () => [true, null], isLoaded: () => true }));
+
+beforeAll(loadSqlite);
+beforeEach(() => {
+  resetPhone();
+  jest.useFakeTimers({
+    now: Date.UTC(2027, 5, 12, 18),
+    doNotFake: ['nextTick', 'queueMicrotask', 'performance'],
+  });
+});
+afterEach(() => require('./app').killApp());
+afterAll(() => resetPhone());

@@ -1,0 +1,78 @@
+import { test as base, expect } from '@playwright/test';
+import { serveWeb } from '../../scripts/support/serve.mjs';
+import { pointAt } from '../../src/lib/geo/sphere';
+
+export { expect };
+export const ANCHORAGE = { lat: 47.5, lon: -2.9 };
+
+function appOn(page, gps, url) {
+  const app = {
+    /** Opens the app with these settings, on a clock that the test can wind on. */
+    async open({ settings = {}, time = '2027-06-12T18:00:00Z', realClock = false } = {}) {
+      if (!realClock) await page.clock.install({ time });
+      await page.addInitScript((stored) => {
+        for (const [name, value] of Object.entries(stored))
+          localStorage[`settings.${name}`] ??= JSON.stringify(value);
+      }, settings);
+      await page.goto(url);
+      await expect(page.getByRole('tablist')).toBeVisible();
+    },
+    async restart() {
+      await page.reload();
+      await expect(page.getByRole('tablist')).toBeVisible();
+    },
+    /** Taps the topmost control with this name. */
+    tap: (name, role = 'button') => page.getByRole(role, { name, exact: true }).last().click(),
+    tab: (name) => app.tap(name, 'tab'),
+    type: (label, text) => page.getByRole('textbox', { name: label, exact: true }).last().fill(text),
+    sees: (text) => expect(page.getByText(text).filter({ visible: true }).last()).toBeVisible(),
+    /** Puts the boat `metres` from `from` on `bearing`. Speed is in m/s. */
+    async moveTo({ from = ANCHORAGE, metres = 0, bearing = 0, accuracy = 5, ...motion } = {}) {
+      const { lat, lon } = pointAt(from, bearing, metres);
+      await gps.send('Emulation.setGeolocationOverride', {
+        latitude: lat,
+        longitude: lon,
+        accuracy,
+        ...motion,
+      });
+    },
+    /** Moves the boat, winds the clock on 5 s, and waits until the browser has answered the app. */
+    async nextFix(where) {
+      await app.moveTo(where);
+      await page.clock.fastForward(5000);
+      await page.evaluate(() => new Promise((done) => navigator.geolocation.getCurrentPosition(done, done)));
+    },
+    /** The name of the sound that is looping, or null. */
+    sounding: () =>
+      page.evaluate(() => {
+        const audio = document.querySelector('audio');
+        return audio.paused ? null : /(\w+)\.\w+\.wav$/.exec(audio.src)[1];
+      }),
+  };
+  return app;
+}
+
+export const test = base.extend({
+  url: [
+    async ({}, use) => {
+      const server = await serveWeb();
+      await use(server.url);
+      server.close();
+    },
+    { scope: 'worker' },
+  ],
+  /** Fails any test in which the page throws, or asks for anything beyond this machine. */
+  async app({ page, context, url }, use) {
+    const faults = [];
+    page.on('pageerror', (error) => faults.push(error.stack));
+    context.on(
+      'request',
+      (request) => /^https?:\/\/(?!127\.0\.0\.1[:/])/.test(request.url()) && faults.push(request.url()),
+    );
+    await context.grantPermissions(['geolocation', 'notifications']);
+    const app = appOn(page, await context.newCDPSession(page), url);
+    await app.moveTo();
+    await use(app);
+    expect(faults).toEqual([]);
+  },
+});

@@ -1,0 +1,4 @@
+import { buildWeb, installPackages } from './support/run.mjs';
+
+installPackages();
+buildWeb();

@@ -1,0 +1,3 @@
+export function AnchorBar(_: { onAnchorScreen: boolean }) {
+  return null;
+}

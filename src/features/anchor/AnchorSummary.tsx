@@ -1,0 +1,3 @@
+export function AnchorSummary() {
+  return null;
+}

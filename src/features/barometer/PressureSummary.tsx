@@ -1,0 +1,3 @@
+export function PressureSummary() {
+  return null;
+}

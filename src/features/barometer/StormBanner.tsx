@@ -1,0 +1,3 @@
+export function StormBanner(_: { compact?: boolean }) {
+  return null;
+}

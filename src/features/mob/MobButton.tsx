@@ -1,0 +1,3 @@
+export function MobButton(_: { large?: boolean }) {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ReadinessList() {
+  return null;
+}
