@@ -1,11 +1,11 @@
 import type { LatLon } from '../lib/geo/sphere';
+import type { Bounds } from '../lib/tiles/mercator';
 import type { TileId, TileSource } from '../lib/tiles/tileSource';
 import type { Palette } from '../theme/palettes';
 
 /** Web Mercator zoom with 256 dp tiles; north is always up. */
 export type Camera = LatLon & { zoom: number };
-/** `east` is less than `west` when the view spans 180°. */
-export type Bounds = { north: number; south: number; west: number; east: number };
+export type { Bounds };
 
 type Stroke = { ink: keyof Palette; widthDp?: number; opacity?: number; dashed?: boolean };
 
@@ -52,6 +52,8 @@ export type Scene = {
   /** Google's imagery as the base, where that renderer is in use. */
   satellite?: boolean;
   tiles?: readonly TileLayer[];
+  /** Labelled range rings, spaced to suit the zoom. Our own plot only. */
+  rings?: { centre: LatLon };
   wedges?: readonly Wedge[];
   circles?: readonly Circle[];
   lines?: readonly Line[];
