@@ -1,7 +1,8 @@
 import escape from 'lodash/escape';
 import { wrapSigned, type LatLon } from '../geo/sphere';
+import GPX from './gpxFormat.json';
 
-export const GPX_MIME = 'application/gpx+xml';
+export const GPX_MIME = GPX.mime;
 
 type Timed = LatLon & { t: number };
 
@@ -19,7 +20,7 @@ export function writeGpx(
 ) {
   return [
     '<?xml version="1.0" encoding="UTF-8"?>',
-    '<gpx version="1.1" creator="Boat Captain Assistant" xmlns="http://www.topografix.com/GPX/1/1">',
+    `<gpx version="${GPX.version}" creator="Boat Captain Assistant" xmlns="${GPX.namespace}">`,
     ...marks.map((mark) => point('wpt', mark, nameOf(mark.name))),
     `<trk>${nameOf(name)}`,
     ...runs.map((run) => `<trkseg>\n${run.map((fix) => point('trkpt', fix)).join('\n')}\n</trkseg>`),
