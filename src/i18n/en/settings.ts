@@ -1,1 +1,3 @@
-export const settings = {};
+export const settings = {
+  night: { on: 'Turn night mode on', off: 'Turn night mode off' },
+};
