@@ -2,6 +2,7 @@ import { t } from '../../i18n';
 import { writeSpan } from '../../i18n/write';
 import { stampAt } from '../../lib/logbook/entry';
 import { bestFixAt, type Incident } from '../../lib/mob/incident';
+import { recentPressureHpa } from '../barometer/recent';
 import { ownPosition } from '../fixes/pipeline';
 import { refreshFixSupply } from '../fixes/supply';
 import { newId } from '../newId';
@@ -17,7 +18,7 @@ export function raiseMob() {
     id: newId(),
     ...stampAt(now),
     mark: bestFixAt(now, [latestUsable, latest]),
-    pressureHpa: null,
+    pressureHpa: recentPressureHpa(now),
     endedAt: null,
   };
   void record(incident);
