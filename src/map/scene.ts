@@ -7,7 +7,7 @@ import type { Palette } from '../theme/palettes';
 export type Camera = LatLon & { zoom: number };
 export type { Bounds };
 
-type Stroke = { ink: keyof Palette; widthDp?: number; opacity?: number; dashed?: boolean };
+export type Stroke = { ink: keyof Palette; widthDp?: number; opacity?: number; dashed?: boolean };
 
 export type Line = Stroke & { id: string; points: readonly LatLon[] };
 /** `label` is written on the rim. */
@@ -41,7 +41,8 @@ export type Marker = {
   name?: string;
 };
 
-export type TileLayer = { id: string; source: TileSource; credit: string };
+/** At night paper turns black and ink red; a `photo` keeps its darks dark. A new `source` is asked afresh. */
+export type TileLayer = { id: string; source: TileSource; credit: string; photo?: boolean };
 /** SVG paths in a tile's own 256 × 256 square, bottom first. */
 export type OverviewShape = { fill: 'land' | 'shelf' | 'slope' | 'deep'; path: string };
 export type Overview = { maxZoom: number; credit: string; shapesFor: (tile: TileId) => OverviewShape[] };

@@ -1,17 +1,40 @@
-import type { PropsWithChildren } from 'react';
-import { View } from 'react-native';
-import type { ChartEvents, Framing, Scene } from '../../map/scene';
+import { useMemo, type PropsWithChildren } from 'react';
+import { t } from '../../i18n';
+import { Chart, type ChartProps } from '../../map/Chart';
+import { useUnits } from '../../store/settings';
+import { SPACE } from '../../theme/sizes';
+import { Bulkhead } from '../../ui/Bulkhead';
+import { Notice } from '../../ui/Notice';
+import { Stack } from '../../ui/Stack';
+import { useChartBase } from './useChartBase';
 
-type Props = ChartEvents & {
-  /** Drawn over the skipper's own layers. */
-  scene: Scene;
-  /** Null while there is nothing to show yet. */
-  framing: Framing | null;
-  /** A picture with no controls or gestures, always on our own plot: for the alarm. */
-  still?: boolean;
-};
+type Props = PropsWithChildren<ChartProps>;
 
-/** Fills its parent. Its children, such as status chips, stack at the top left. */
-export function SeaChart({ children }: PropsWithChildren<Props>) {
-  return <View style={{ flex: 1 }}>{children}</View>;
+function LayeredChart({ scene, ...rest }: Props) {
+  const base = useChartBase();
+  const tiles = useMemo(() => [...(base.tiles ?? []), ...(scene.tiles ?? [])], [base.tiles, scene.tiles]);
+  return <Chart {...rest} scene={{ ...base, ...scene, tiles }} unit={useUnits().length} />;
+}
+
+/**
+ * The chart that every screen uses: its scene over the skipper's own layers. It fills its parent, and its children,
+ * such as status chips, stack at the top left. They outlive a crash of the chart.
+ */
+export function SeaChart(props: Props) {
+  return (
+    <Bulkhead
+      fallback={(retry) => (
+        <Stack style={{ flex: 1, padding: SPACE.sm }}>
+          {props.children}
+          <Notice
+            tone="caution"
+            text={t('map.crashed')}
+            action={{ label: t('common.retry'), onPress: retry }}
+          />
+        </Stack>
+      )}
+    >
+      <LayeredChart {...props} />
+    </Bulkhead>
+  );
 }
