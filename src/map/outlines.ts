@@ -3,9 +3,9 @@ import times from 'lodash/times';
 import { pointAt, wrapBearing, type LatLon } from '../lib/geo/sphere';
 import type { Wedge } from './scene';
 
-/** Enough corners that a full turn of this radius is never a quarter of a dp from round. */
+/** Enough corners that a full turn of this radius is within a twentieth of a dp of round. */
 const cornersFor = (radiusDp: number) =>
-  4 * clamp(Math.ceil((Math.PI * Math.sqrt(2 * radiusDp)) / 4), 6, 256);
+  4 * clamp(Math.ceil((Math.PI * Math.sqrt(10 * radiusDp)) / 4), 6, 256);
 
 function arc(centre: LatLon, radiusM: number, fromDeg: number, sweepDeg: number, metresPerDp: number) {
   const steps = Math.max(1, Math.ceil((cornersFor(radiusM / metresPerDp) * sweepDeg) / 360));
