@@ -28,7 +28,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   return (
     <View>
       <MobBar />
-      <AnchorBar onAnchorScreen={onAnchorScreen} />
+      <AnchorBar hidden={onAnchorScreen} />
       <View
         role="tablist"
         style={[styles.bar, { backgroundColor: panel, borderColor: divider, paddingBottom: insets.bottom }]}

@@ -10,7 +10,9 @@ import { upkeepRoutes } from './routes/upkeep';
 import { watchkeepingRoutes } from './routes/watchkeeping';
 import { TAB_ICONS, TabBar, tabOf, type Tab } from './TabBar';
 
-type TabParams = Record<`${Tab}Tab`, NavigatorScreenParams<Record<Tab, undefined>> | undefined>;
+/** The pages that are opened from outside their tab. */
+type PageParams = Record<Tab, undefined> & { Anchorage: { id: string } };
+type TabParams = Record<`${Tab}Tab`, NavigatorScreenParams<PageParams> | undefined>;
 
 declare global {
   namespace ReactNavigation {

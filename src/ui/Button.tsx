@@ -33,20 +33,21 @@ function useLook(name: keyof typeof LOOKS) {
   };
 }
 
-/** `grow` shares a row with other buttons; `huge` is for a thumb in the dark. */
+/** `grow` shares a row with other buttons; `huge` is for a thumb in the dark; `spoken` is a fuller name to read out. */
 export function Button({
   label,
   look = 'filled',
   icon,
   grow,
   huge,
+  spoken = label,
   style,
   ...rest
-}: Props & { grow?: boolean; huge?: boolean }) {
+}: Props & { grow?: boolean; huge?: boolean; spoken?: string }) {
   const { ink, surface } = useLook(look);
   return (
     <Touchable
-      aria-label={label}
+      aria-label={spoken}
       style={[styles.button, styles.padded, surface, grow && styles.grow, huge && styles.huge, style]}
       {...rest}
     >

@@ -1,9 +1,7 @@
 import { useRef } from 'react';
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
-import { t } from '../i18n';
-import { writeCause } from '../i18n/write';
 import { PRESSED_OPACITY, TOUCH_DP } from '../theme/sizes';
-import { toast } from './toast';
+import { showFailure } from './attempt';
 
 /** What a tap does. While its promise is pending further taps are ignored, and a failure is shown. */
 export type Tap = () => unknown;
@@ -20,7 +18,7 @@ export function Touchable({ onPress, style, disabled, role = 'button', ...rest }
       busy.current = true;
       await result;
     } catch (error) {
-      toast(t('common.failed', { cause: writeCause(error) }), { tone: 'danger' });
+      showFailure(error);
     } finally {
       busy.current = false;
     }

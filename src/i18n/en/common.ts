@@ -1,5 +1,6 @@
 export const common = {
   appName: 'Boat Captain Assistant',
+  alarm: 'Alarm',
   back: 'Back',
   cancel: 'Cancel',
   close: 'Close',
@@ -12,7 +13,7 @@ export const common = {
   undo: 'Undo',
   retry: 'Try again',
   unknown: '–',
-  failed: 'That did not work, and nothing was changed. {{cause}}',
+  failed: 'That did not work. {{cause}}',
   cannotRead: 'These records could not be read. {{cause}}',
   diskFull: 'The phone’s storage is full. Free some space and try again.',
   discard: { title: 'Discard what you typed?', yes: 'Discard', no: 'Keep editing' },

@@ -32,3 +32,8 @@ export function inNoGoSector(ground: Ground, boat: LatLon, distanceM: number): b
   const fromEdgeDeg = wrapBearing(bearingTo(anchorOf(ground), boat) - sector.fromDeg);
   return fromEdgeDeg <= wrapBearing(sector.toDeg - sector.fromDeg);
 }
+
+export const markAt = ({ lat, lon }: LatLon) => ({ anchorLat: lat, anchorLon: lon });
+
+/** From a phone amidships to the anchor, with the rode stretched out. */
+export const lyingOffM = (tackle: Tackle) => rodeReachM(tackle) + tackle.lengthM / 2;

@@ -12,8 +12,8 @@ export type Crumb = LatLon & { t: number; run: number; distanceM: number };
 export type Trail = { bands: readonly (readonly Crumb[])[]; weak: readonly Fix[]; lastT: number };
 
 /**
- * Each band keeps the furthest crumb in each of its slots. The slots nest, so that a trail comes out the same
- * whether it is built fix by fix or all at once. With the weak marks, the bands hold under 1,000 points.
+ * Each band keeps the furthest crumb in each of its slots, and the oldest doubles its slots as the watch goes on.
+ * With the weak marks, they hold under 1,000 points.
  */
 export const BANDS = [
   { ageMs: 10 * MINUTE_MS, slotMs: SECOND_MS },

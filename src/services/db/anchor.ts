@@ -1,5 +1,6 @@
 import type { NoGoSector } from '../../lib/anchor/ground';
 import type { AnchorEvent, AnchorSession } from '../../lib/anchor/session';
+import type { Trail } from '../../lib/trail/trail';
 import { put, read, write, type Sql } from './connection';
 import { deletePoints } from './points';
 
@@ -18,7 +19,8 @@ const readSessions = async (where: string, ...values: string[]) =>
 
 export const readOpenSession = async () => (await readSessions('endedAt IS NULL'))[0] ?? null;
 export const readSession = async (id: string) => (await readSessions('id = ?', id))[0] ?? null;
-export const readPastSessions = () => readSessions('endedAt IS NOT NULL ORDER BY endedAt DESC');
+export const readPastSessions = () =>
+  readSessions('endedAt IS NOT NULL AND armedAt IS NOT NULL ORDER BY endedAt DESC');
 
 export const putSession = (sql: Sql, { practice: _, sector, ...session }: AnchorSession) =>
   put(sql, 'anchorSessions', { ...session, sector: JSON.stringify(sector ?? null) });
@@ -45,3 +47,13 @@ export const deleteSession = (id: string) =>
     await deletePoints(sql, id);
     await sql.runAsync('DELETE FROM anchorSessions WHERE id = ?', [id]);
   });
+
+export async function readThinnedTrail(sessionId: string): Promise<Trail | null> {
+  const row = await read((sql) =>
+    sql.getFirstAsync<{ json: string }>('SELECT json FROM anchorTrails WHERE sessionId = ?', [sessionId]),
+  );
+  return row && (JSON.parse(row.json) as Trail);
+}
+
+export const writeThinnedTrail = (sessionId: string, trail: Trail) =>
+  write('points', (sql) => put(sql, 'anchorTrails', { sessionId, json: JSON.stringify(trail) }));

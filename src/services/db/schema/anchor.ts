@@ -10,4 +10,7 @@ export const ANCHOR_TABLES = `
     sessionId TEXT NOT NULL REFERENCES anchorSessions ON DELETE CASCADE, t INTEGER NOT NULL, json TEXT NOT NULL
   );
   CREATE INDEX anchorEventsInOrder ON anchorEvents (sessionId, t);
+  CREATE TABLE anchorTrails (
+    sessionId TEXT PRIMARY KEY REFERENCES anchorSessions ON DELETE CASCADE, json TEXT NOT NULL
+  );
 `;

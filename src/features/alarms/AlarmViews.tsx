@@ -1,0 +1,112 @@
+import { View } from 'react-native';
+import { t } from '../../i18n';
+import type { Alarm, AlarmKind } from '../../lib/alarms/board';
+import { answerAlarm } from '../../services/alarms/alarms';
+import { useFailedRoutes } from '../../store/alarms';
+import { useAnchor } from '../../store/anchor';
+import { SPACE } from '../../theme/sizes';
+import { usePalette } from '../../theme/theme';
+import { Button } from '../../ui/Button';
+import { ChartFrame } from '../../ui/ChartFrame';
+import { Header } from '../../ui/Header';
+import { Icon, type IconName } from '../../ui/Icon';
+import { Notice } from '../../ui/Notice';
+import { pageColumn, Scroll } from '../../ui/Page';
+import { Stack } from '../../ui/Stack';
+import { Text } from '../../ui/Text';
+import { AlarmChart, AlarmExits, AlarmFigures, useAlarmReason } from '../anchor/AlarmEvidence';
+import { useWatchExits } from '../anchor/useWatchExits';
+import { AnswerButton } from './AnswerButton';
+
+type Props = { alarm: Alarm; others: Alarm[] };
+
+const WITH_EVIDENCE: AlarmKind[] = ['drag', 'sector', 'creep', 'gpsLost'];
+const ICONS: Partial<Record<AlarmKind, IconName>> = {
+  timer: 'timer',
+  battery: 'battery-alert',
+  unarmed: 'anchor',
+  cannotSave: 'sd-card-alert',
+};
+
+function Banner({ alarm, reason }: { alarm: Alarm; reason?: string | null }) {
+  return (
+    <>
+      <Header title={t(alarm.practice ? 'alarms.practice' : 'common.alarm')} />
+      <Stack
+        gap="xs"
+        role="alert"
+        style={{ backgroundColor: usePalette().mob, paddingHorizontal: SPACE.lg, paddingVertical: SPACE.sm }}
+      >
+        <Text kind="readout" role="heading" ink="onMob" maxFontSizeMultiplier={1.2}>
+          {t(`alarms.${alarm.kind}.title`)}
+        </Text>
+        <Text kind="strong" ink="onMob" maxFontSizeMultiplier={1.2}>
+          {reason ?? t(`alarms.${alarm.kind}.body`)}
+        </Text>
+      </Stack>
+    </>
+  );
+}
+
+function Troubles({ others }: Pick<Props, 'others'>) {
+  const failed = useFailedRoutes();
+  const lines = [
+    ...(others.length
+      ? [
+          t('alarms.alsoRinging', {
+            titles: others.map((other) => t(`alarms.${other.kind}.title`)).join(', '),
+          }),
+        ]
+      : []),
+    ...(['notification', 'sound', 'vibration'] as const)
+      .filter((route) => failed[route])
+      .map((route) => t(`alarms.failed.${route}`)),
+  ];
+  return lines.length ? <Notice tone="caution" text={lines.join('\n')} /> : null;
+}
+
+export function PlainAlarm({ alarm, others }: Props) {
+  const { goToAnchor } = useWatchExits();
+  const finishAnchoring = () => {
+    goToAnchor();
+    return answerAlarm('unarmed');
+  };
+  return (
+    <>
+      <Banner alarm={alarm} />
+      <Scroll>
+        <View style={{ alignItems: 'center', paddingTop: SPACE.xxl }}>
+          <Icon name={ICONS[alarm.kind] ?? 'notifications-active'} ink="danger" size={120} />
+        </View>
+        <Troubles others={others} />
+      </Scroll>
+      <View style={[pageColumn, { gap: SPACE.sm }]}>
+        <AnswerButton kind={alarm.kind} />
+        {alarm.kind === 'unarmed' && (
+          <Button look="outlined" label={t('anchor.alarm.startNow')} onPress={finishAnchoring} />
+        )}
+      </View>
+    </>
+  );
+}
+
+export function WatchAlarm({ alarm, others }: Props) {
+  const session = useAnchor((state) => (state.watch ? state.session : null));
+  const reason = useAlarmReason(alarm.kind);
+  if (!session || !WITH_EVIDENCE.includes(alarm.kind)) return <PlainAlarm alarm={alarm} others={others} />;
+  const actions = (
+    <>
+      <AnswerButton kind={alarm.kind} />
+      <AlarmExits practice={session.practice} />
+    </>
+  );
+  return (
+    <>
+      <Banner alarm={alarm} reason={reason} />
+      <ChartFrame chart={<AlarmChart session={session} />} chartShare="30%" actions={actions}>
+        <Troubles others={others} />
+        <AlarmFigures session={session} rangT={alarm.dueT} />
+      </ChartFrame>
+    </>
+  );
+}

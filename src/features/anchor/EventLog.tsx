@@ -1,0 +1,57 @@
+import { t } from '../../i18n';
+import { writeClock, writeLength, writeSpan, writeWind } from '../../i18n/write';
+import { anchorOf, swingRadiusM } from '../../lib/anchor/ground';
+import type { AnchorEvent } from '../../lib/anchor/session';
+import { bearingTo, metresBetween } from '../../lib/geo/sphere';
+import type { LengthUnit } from '../../lib/units/measures';
+import { useUnits } from '../../store/settings';
+import { Inline, Stack } from '../../ui/Stack';
+import { Text } from '../../ui/Text';
+
+const MOST_LINES = 30;
+/** Less than this is rounding, not a change. */
+const NOTICEABLE_M = 0.05;
+
+function wordsFor(event: AnchorEvent, unit: LengthUnit) {
+  if (event.kind === 'gap') return t('anchor.event.gap', { span: writeSpan(event.untilT - event.t) });
+  if (event.kind !== 'adjust') return t(`anchor.event.${event.kind}`);
+  const [from, to] = [anchorOf(event.before), anchorOf(event.after)];
+  const [beforeM, afterM, movedM] = [
+    swingRadiusM(event.before),
+    swingRadiusM(event.after),
+    metresBetween(from, to),
+  ];
+  const changes = [
+    movedM > NOTICEABLE_M &&
+      t('anchor.event.moved', { distance: writeLength(movedM, unit), wind: writeWind(bearingTo(from, to)) }),
+    Math.abs(afterM - beforeM) > NOTICEABLE_M &&
+      t('anchor.event.radius', {
+        before: writeLength(beforeM, unit, 1),
+        after: writeLength(afterM, unit, 1),
+      }),
+  ];
+  return changes.filter(Boolean).join('; ') || t('anchor.event.adjust');
+}
+
+/** What happened during a watch, newest first. */
+export function EventLog({ armedAt, events }: { armedAt: number | null; events: readonly AnchorEvent[] }) {
+  const unit = useUnits().length;
+  const lines = [...events.slice(-MOST_LINES)]
+    .reverse()
+    .map((event) => ({ time: writeClock(event.t), words: wordsFor(event, unit) }));
+  if (events.length > MOST_LINES)
+    lines.push({ time: '…', words: t('anchor.event.earlier', { count: events.length - MOST_LINES }) });
+  if (armedAt !== null) lines.push({ time: writeClock(armedAt), words: t('anchor.event.armed') });
+  return (
+    <Stack gap="xs">
+      {lines.map(({ time, words }, i) => (
+        <Inline key={i} gap="md" align="flex-start">
+          <Text ink="quiet" style={{ fontVariant: ['tabular-nums'] }}>
+            {time}
+          </Text>
+          <Text style={{ flex: 1 }}>{words}</Text>
+        </Inline>
+      ))}
+    </Stack>
+  );
+}

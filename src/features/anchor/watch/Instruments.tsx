@@ -1,0 +1,57 @@
+import { t } from '../../../i18n';
+import { writeLength } from '../../../i18n/write';
+import { isFresh, isUsable } from '../../../lib/fix/fix';
+import { writeBearing } from '../../../lib/geo/notation';
+import { useAnchor } from '../../../store/anchor';
+import { useUnits } from '../../../store/settings';
+import { Readout } from '../../../ui/Readout';
+import { Inline } from '../../../ui/Stack';
+import { useWatchStatus } from '../useWatchStatus';
+
+export function GpsReadout() {
+  const { now } = useWatchStatus();
+  const fix = useAnchor((state) => state.fix);
+  const unit = useUnits().length;
+  const fresh = fix && isFresh(fix, now) ? fix : null;
+  const quality = fresh ? (isUsable(fresh) ? 'good' : 'weak') : 'none';
+  return (
+    <Readout
+      label={t('anchor.watch.gps')}
+      value={fresh ? `±${writeLength(fresh.accuracyM, unit)}` : t('common.unknown')}
+      unit={t(`anchor.watch.quality.${quality}`)}
+      ink={quality === 'good' ? 'text' : 'caution'}
+    />
+  );
+}
+
+type Props = { radiusM: number; giant?: boolean };
+
+export function DistanceReadout({ radiusM, giant }: Props) {
+  const { lying } = useWatchStatus();
+  const unit = useUnits().length;
+  return (
+    <Readout
+      giant={giant}
+      label={t('anchor.watch.distance')}
+      value={writeLength(lying?.distanceM, unit)}
+      unit={t('anchor.watch.of', { radius: writeLength(radiusM, unit, 1) })}
+      ink={lying && lying.distanceM > radiusM ? 'danger' : 'text'}
+    />
+  );
+}
+
+export function Instruments({ radiusM, giant }: Props) {
+  const { lying } = useWatchStatus();
+  return (
+    <Inline>
+      <DistanceReadout radiusM={radiusM} giant={giant} />
+      <Readout
+        giant={giant}
+        label={t('anchor.watch.bearing')}
+        value={lying ? writeBearing(lying.toAnchorDeg) : t('common.unknown')}
+        unit={t('anchor.watch.toAnchor')}
+      />
+      {!giant && <GpsReadout />}
+    </Inline>
+  );
+}

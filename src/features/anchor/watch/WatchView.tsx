@@ -1,0 +1,123 @@
+import { useState } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { t } from '../../../i18n';
+import { anchorOf } from '../../../lib/anchor/ground';
+import type { AnchorSession } from '../../../lib/anchor/session';
+import { MINUTE_MS, SECOND_MS } from '../../../lib/units/time';
+import { useNow } from '../../../hooks/useNow';
+import { useAnchor } from '../../../store/anchor';
+import { Button, IconButton } from '../../../ui/Button';
+import { ChartFrame } from '../../../ui/ChartFrame';
+import { Chip } from '../../../ui/Chip';
+import { Choice } from '../../../ui/Choice';
+import { Page } from '../../../ui/Page';
+import { Inline } from '../../../ui/Stack';
+import { SeaChart } from '../../charts/SeaChart';
+import { LocationNotice } from '../../location/LocationNotice';
+import { NightButton } from '../../settings/NightButton';
+import { useAnchorTide } from '../../tides/useAnchorTide';
+import { DistanceStrip } from '../DistanceStrip';
+import { EventLog } from '../EventLog';
+import { layered } from '../scene/groundScene';
+import { WHOLE_TRAIL, type TrailWindow } from '../scene/trailScene';
+import { TideLines } from '../TideLines';
+import { useScrub } from '../useScrub';
+import { useTrail } from '../useTrail';
+import { useWatchExits } from '../useWatchExits';
+import { useWatchScene } from '../useWatchScene';
+import { Instruments } from './Instruments';
+import { PracticeControls } from './PracticeControls';
+import { StatusLine } from './StatusLine';
+import { WatchChips } from './WatchChips';
+import { WatchSheets, type Opened } from './WatchSheets';
+
+const WINDOWS: TrailWindow[] = [0, 1, 2, 3];
+const GHOST_LAPSE_MS = 10 * SECOND_MS;
+/** A tablet has room for what a phone keeps one tap away. */
+const ROOMY_DP = 600;
+
+const windowName = (window: TrailWindow) => t(`anchor.trail.window.${window}`);
+
+type Props = { session: AnchorSession; opened: Opened; open: (what: Opened) => void };
+
+export function WatchView({ session, opened, open }: Props) {
+  const [window, setWindow] = useState<TrailWindow>(WHOLE_TRAIL);
+  const events = useAnchor((state) => state.events);
+  const stay = { session, events, trail: useTrail().trail };
+  const scrub = useScrub(stay, GHOST_LAPSE_MS);
+  const { scene, points } = useWatchScene(session, window);
+  const tide = useAnchorTide(anchorOf(session), session, session.soundedAt);
+  const { raise } = useWatchExits();
+  const now = useNow(MINUTE_MS);
+  const { width, height } = useWindowDimensions();
+  const roomy = Math.min(width, height) >= ROOMY_DP;
+
+  const tools = (
+    <>
+      <StatusLine />
+      <NightButton />
+      <IconButton icon="more-vert" label={t('anchor.watch.more')} onPress={() => open('more')} />
+    </>
+  );
+  const chart = (
+    <SeaChart scene={scrub.scene ? layered(scene, scrub.scene) : scene} framing={{ key: session.id, points }}>
+      {scrub.reading && <Chip tone="caution" icon="history" label={scrub.reading} onPress={scrub.clear} />}
+      <WatchChips session={session} />
+    </SeaChart>
+  );
+  const actions = (
+    <Inline align="stretch">
+      <Button grow look="outlined" label={t('anchor.watch.adjust')} onPress={() => open('adjust')} />
+      <Button grow look="outlined" label={t('anchor.watch.sound')} onPress={() => open('sound')} />
+      <Button
+        grow
+        look="dangerOutlined"
+        label={t(session.practice ? 'anchor.practice.end' : 'anchor.watch.raise')}
+        onPress={raise}
+      />
+    </Inline>
+  );
+  const next = ((window + 1) % WINDOWS.length) as TrailWindow;
+
+  return (
+    <Page bare tools={tools}>
+      <ChartFrame chart={chart} actions={actions}>
+        {session.practice ? <PracticeControls /> : <LocationNotice />}
+        <Instruments radiusM={session.radiusM} />
+        {roomy && (
+          <Choice
+            label={t('anchor.trail.label')}
+            hideLabel
+            options={WINDOWS}
+            nameOf={windowName}
+            value={window}
+            onChange={setWindow}
+          />
+        )}
+        <Inline>
+          <View style={{ flex: 1 }}>
+            <DistanceStrip
+              {...stay}
+              window={window}
+              untilT={Math.max(now, stay.trail.lastT)}
+              heightDp={roomy ? 120 : 60}
+              scrub={scrub}
+            />
+          </View>
+          {!roomy && (
+            <Button
+              look="outlined"
+              label={windowName(window)}
+              spoken={t('anchor.trail.showing', { window: windowName(window) })}
+              onPress={() => setWindow(next)}
+              style={{ minWidth: 76 }}
+            />
+          )}
+        </Inline>
+        <TideLines tide={tide} />
+        {roomy && width > height && <EventLog armedAt={session.armedAt} events={events} />}
+      </ChartFrame>
+      <WatchSheets session={session} opened={opened} open={open} />
+    </Page>
+  );
+}

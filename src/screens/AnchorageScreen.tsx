@@ -1,0 +1,15 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+import { NightAccount } from '../features/anchor/history/NightAccount';
+import { useRecords } from '../hooks/useRecords';
+import { t } from '../i18n';
+import { readStay } from '../services/anchor/trail';
+import { Page } from '../ui/Page';
+
+export function AnchorageScreen({ route }: StaticScreenProps<{ id: string }>) {
+  const stay = useRecords('anchor', readStay, route.params.id);
+  return (
+    <Page bare title={t('anchor.history.one')}>
+      {stay && <NightAccount stay={stay} />}
+    </Page>
+  );
+}
