@@ -19,11 +19,13 @@ const TRANSFORMED = [
   'standard-navigation',
   'd3-',
   'internmap',
+  'lineclip',
   'p-timeout',
   'nanoid',
   'i18n-js',
   'make-plural',
 ];
+const BABEL = ['babel-jest', { presets: ['babel-preset-expo'] }];
 const shared = {
   transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED.join('|')})`],
   modulePathIgnorePatterns: ['<rootDir>/.stryker-tmp', '<rootDir>/dist'],
@@ -36,7 +38,7 @@ module.exports = {
       ...shared,
       displayName: 'rules',
       testMatch: ['<rootDir>/__tests__/{lib,scripts}/**/*.test.ts'],
-      transform: { '\\.[cm]?[jt]s$': ['babel-jest', { presets: ['babel-preset-expo'] }] },
+      transform: { '\\.[cm]?[jt]s$': BABEL },
     },
     {
       ...shared,
@@ -46,7 +48,7 @@ module.exports = {
       testMatch: ['<rootDir>/__tests__/**/*.test.{ts,tsx}'],
       testPathIgnorePatterns: ['<rootDir>/__tests__/(lib|scripts)/'],
       moduleNameMapper: standIns,
-      transform: { '\\.wav$': '<rootDir>/__tests__/support/soundTransform.js' },
+      transform: { '\\.mjs$': BABEL, '\\.wav$': '<rootDir>/__tests__/support/soundTransform.js' },
       setupFiles: ['react-native-gesture-handler/jestSetup'],
       setupFilesAfterEnv: ['<rootDir>/__tests__/support/setUp.ts'],
     },

@@ -92,7 +92,7 @@ export const anchor = {
     log: 'This watch',
   },
   trail: {
-    window: { 0: '10 min', 1: '1 h', 2: '6 h', 3: 'All' },
+    window: { tenMinutes: '10 min', hour: '1 h', sixHours: '6 h', all: 'All' },
     showing: 'Trail: {{window}}',
     label: 'Trail',
     strip: 'Distance from the anchor against time',

@@ -32,11 +32,12 @@ import { WatchChips } from './WatchChips';
 import { WatchSheets, type Opened } from './WatchSheets';
 
 const WINDOWS: TrailWindow[] = [0, 1, 2, 3];
+const WINDOW_NAMES = ['tenMinutes', 'hour', 'sixHours', 'all'] as const;
 const GHOST_LAPSE_MS = 10 * SECOND_MS;
 /** A tablet has room for what a phone keeps one tap away. */
 const ROOMY_DP = 600;
 
-const windowName = (window: TrailWindow) => t(`anchor.trail.window.${window}`);
+const windowName = (window: TrailWindow) => t(`anchor.trail.window.${WINDOW_NAMES[window]}`);
 
 type Props = { session: AnchorSession; opened: Opened; open: (what: Opened) => void };
 
