@@ -1,13 +1,17 @@
 import { useMemo, useState, type PropsWithChildren } from 'react';
 import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { t } from '../i18n';
+import type { LatLon } from '../lib/geo/sphere';
 import type { LengthUnit } from '../lib/units/measures';
 import { SPACE, TOUCH_DP } from '../theme/sizes';
 import { Controls } from './Controls';
 import { clearingOf } from './framing';
+import { GoogleChart } from './google/GoogleChart';
 import { useChartInks } from './inks';
 import { Legend, LEGEND_DP } from './Legend';
 import { MARGIN_DP, Plot } from './plot/Plot';
+import type { GoogleChoice } from './renderer';
 import type { ChartEvents, Framing, Scene } from './scene';
 import { useGround } from './useGround';
 import { useSteering } from './useSteering';
@@ -20,18 +24,14 @@ export type ChartProps = ChartEvents & {
   /** A picture with no controls or gestures, always on our own plot. */
   still?: boolean;
 };
-type Props = ChartProps & { unit: LengthUnit };
+type Props = ChartProps & { unit: LengthUnit; google?: GoogleChoice };
 
-function MeasuredChart({
-  scene,
-  framing,
-  still,
-  unit,
-  size,
-  coveredDp,
-  onRegionChange,
-  ...events
-}: Props & { size: Size; coveredDp: number }) {
+/** Google's terms keep its logo, at the bottom left, in sight. */
+const LOGO_DP = 30;
+
+function MeasuredChart(props: Props & { size: Size; coveredDp: number }) {
+  const { scene, framing, still, unit, google, size, coveredDp, onRegionChange } = props;
+  const onGoogle = !!google?.mount?.loaded;
   const clearing = useMemo(
     () => clearingOf(size, { top: coveredDp, bottom: LEGEND_DP, controls: !still }),
     [size, coveredDp, still],
@@ -40,20 +40,59 @@ function MeasuredChart({
     framing,
     size,
     clearing,
+    onGoogle,
     onRegionChange,
   });
-  const ground = useGround(scene, view, size, MARGIN_DP);
-  const shared = { ref: renderer, scene, size, view, onView, onTaken, ...events };
+  const ground = useGround(
+    { tiles: scene.tiles, overview: onGoogle ? undefined : scene.overview },
+    view,
+    size,
+    onGoogle ? 0 : MARGIN_DP,
+  );
+
+  const onMarkerDragEnd = useLatestCallback((id: string, at: LatLon) => {
+    // The scene may have locked the marker since the finger came down.
+    if (scene.markers?.some((marker) => marker.id === id && marker.draggable))
+      props.onMarkerDragEnd?.(id, at);
+  });
+  const onLongPress = useLatestCallback((at: LatLon) => {
+    if (!props.onLongPress) return;
+    // Whatever the press places must stay under the finger.
+    onTaken();
+    props.onLongPress(at);
+  });
+
+  const shared = { scene, size, view, onView, onTaken, onMarkerDragEnd, onLongPress };
+  const gridShows = ground.someMissing && !(onGoogle && scene.satellite);
   const warning = ground.overview
     ? t('map.notForNavigation')
-    : ground.someMissing
+    : gridShows
       ? t('map.notDownloaded')
       : undefined;
   return (
     <>
-      <Plot {...shared} ground={ground} clearing={clearing} unit={unit} still={still} />
-      <Legend view={view} unit={unit} warning={warning} credits={ground.credits} />
-      {!still && <Controls taken={taken} onRefit={refit} onZoom={zoomBy} onGoogle={false} />}
+      {google?.mount && (
+        <GoogleChart {...shared} ref={onGoogle ? renderer : undefined} mount={google.mount} />
+      )}
+      {!onGoogle && (
+        <Plot {...shared} ref={renderer} ground={ground} clearing={clearing} unit={unit} still={still} />
+      )}
+      <Legend
+        view={view}
+        unit={unit}
+        warning={warning}
+        credits={ground.credits}
+        liftDp={onGoogle ? LOGO_DP : 0}
+      />
+      {!still && (
+        <Controls
+          taken={taken}
+          onRefit={refit}
+          onZoom={zoomBy}
+          onGoogle={onGoogle}
+          onSwitch={google?.onSwitch}
+        />
+      )}
     </>
   );
 }

@@ -2,6 +2,10 @@ import type { Marker, Stroke } from './scene';
 
 /** Symbols are drawn in a square of this side, with their position in its middle. */
 export const SYMBOL_DP = 48;
+/** The side of the grid's squares: a quarter of a tile, so that stored tiles end on a line. */
+export const SQUARE_DP = 64;
+/** The inks that have images for Google's map. */
+export const MARKER_INKS = ['text', 'quiet', 'accent', 'good', 'caution', 'danger'] as const;
 export const HOLLOW_RADIUS_DP = 3.5;
 
 /** A path in the marker's ink, or in the chart's background if `cutOut`. It is filled unless it has a width. */

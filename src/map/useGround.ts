@@ -34,6 +34,7 @@ export function useGround(
       cells,
       pictures,
       isMissing,
+      hasPictures: shown.length > 0,
       someMissing: inSight.some(isMissing),
       allMissing: inSight.every(isMissing),
       credits: [...(overview ? [overview] : []), ...shown].map(({ credit }) => credit),

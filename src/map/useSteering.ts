@@ -12,10 +12,11 @@ type Options = Pick<ChartEvents, 'onRegionChange'> & {
   framing: Framing | null;
   size: Size;
   clearing: Clearing;
+  onGoogle: boolean;
 };
 
 /** Decides where the chart looks: at the framing, until the skipper takes hold of it. */
-export function useSteering({ framing, size, clearing, onRegionChange }: Options) {
+export function useSteering({ framing, size, clearing, onGoogle, onRegionChange }: Options) {
   const renderer = useRef<Steerable>(null);
   const [view, setView] = useState(() =>
     framing ? viewpointFor(framing, size, clearing) : wholeWorld(size),
@@ -33,6 +34,14 @@ export function useSteering({ framing, size, clearing, onRegionChange }: Options
     bound.current = nearest;
     renderer.current?.goTo(nearest, !fartherThan(view, nearest, GLIDE_LIMIT));
   }
+
+  // A renderer that takes over goes on from where the other was, or was going.
+  const steered = useRef(onGoogle);
+  const handOver = useEffectEvent(() => renderer.current?.goTo(bound.current ?? view, false));
+  useEffect(() => {
+    if (steered.current !== onGoogle) handOver();
+    steered.current = onGoogle;
+  }, [onGoogle]);
 
   const framedFor = useRef({ subject, size });
   const keepFramed = useEffectEvent(() => {

@@ -7,13 +7,15 @@ import { Bulkhead } from '../../ui/Bulkhead';
 import { Notice } from '../../ui/Notice';
 import { Stack } from '../../ui/Stack';
 import { useChartBase } from './useChartBase';
+import { useGoogleChart } from './useGoogleChart';
 
 type Props = PropsWithChildren<ChartProps>;
 
 function LayeredChart({ scene, ...rest }: Props) {
   const base = useChartBase();
   const tiles = useMemo(() => [...(base.tiles ?? []), ...(scene.tiles ?? [])], [base.tiles, scene.tiles]);
-  return <Chart {...rest} scene={{ ...base, ...scene, tiles }} unit={useUnits().length} />;
+  const google = useGoogleChart(rest.still);
+  return <Chart {...rest} google={google} scene={{ ...base, ...scene, tiles }} unit={useUnits().length} />;
 }
 
 /**

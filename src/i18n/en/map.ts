@@ -9,6 +9,7 @@ export const map = {
   notForNavigation: 'Not for navigation',
   useGoogle: 'Show Google’s map',
   usePlot: 'Show the offline chart',
+  googleOpening: 'Opening Google’s map…',
   googleFailed: 'Google’s map did not load, so this is the offline chart.',
   crashed: 'The chart could not be drawn. Alarms and readings are not affected.',
 };

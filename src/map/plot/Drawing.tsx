@@ -1,16 +1,25 @@
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
+import Svg, { Path, Rect, Text } from 'react-native-svg';
+import { FONT } from '../../theme/fonts';
 import { usePalette } from '../../theme/theme';
+import { useChartInks } from '../inks';
 import { circleOutline, wedgeOutline } from '../outlines';
 import type { Circle, Line, Marker, Scene, Stroke, Wedge } from '../scene';
 import { dashesOf, discPath, HOLLOW_RADIUS_DP, widthOf } from '../symbols';
 import { metresPerDpOf, spotAt, type Size, type Viewpoint } from '../viewpoint';
 import { areaPath, linePath, tenth } from './paths';
+import type { RimLabel } from './rimLabels';
+
+/** The room that a letter of a ring's label takes, with its share of the margin. */
+const LETTER_DP = 8;
 
 type Placed = { view: Viewpoint; sheet: Size };
 
-function Inked({ id, path, look }: { id: string; path: string; look: Stroke & { fillOpacity?: number } }) {
+const circlePath = ({ centre, radiusM }: Circle, view: Viewpoint, sheet: Size) =>
+  areaPath(circleOutline(centre, radiusM, metresPerDpOf(view, centre)), view, sheet);
+
+function Inked({ id, path, look }: { id?: string; path: string; look: Stroke & { fillOpacity?: number } }) {
   const colour = usePalette()[look.ink];
   if (!path) return null;
   return (
@@ -33,9 +42,38 @@ const DrawnLine = memo(function DrawnLine({ line, view, sheet }: Placed & { line
   return <Inked id={`line-${line.id}`} path={linePath(line.points, view, sheet)} look={line} />;
 });
 
+/** Tiles come in any colour, so over them a line needs an edge of the page's to be seen. */
+const Casing = memo(function Casing({ of, view, sheet }: Placed & { of: Line | Circle }) {
+  const path = 'points' in of ? linePath(of.points, view, sheet) : circlePath(of, view, sheet);
+  const look = { ink: 'page', widthDp: widthOf(of) + 2.5, opacity: 0.8 * (of.opacity ?? 1) } as const;
+  return <Inked path={path} look={look} />;
+});
+
+/** On the sheet, so that it lies under the trail. */
+function RingLabel({ label, view }: { label: RimLabel; view: Viewpoint }) {
+  const { x, y } = spotAt(view, label.at);
+  const { blank } = useChartInks();
+  const width = label.text.length * LETTER_DP;
+  return (
+    <>
+      <Rect x={x - width / 2} y={y - 8} width={width} height={16} rx={5} fill={blank} />
+      <Text
+        x={x}
+        y={y + 4}
+        fontFamily={FONT.medium}
+        fontSize={11}
+        textAnchor="middle"
+        testID={`label-${label.id}`}
+        fill={usePalette().quiet}
+      >
+        {label.text}
+      </Text>
+    </>
+  );
+}
+
 const DrawnCircle = memo(function DrawnCircle({ circle, view, sheet }: Placed & { circle: Circle }) {
-  const outline = circleOutline(circle.centre, circle.radiusM, metresPerDpOf(view, circle.centre));
-  return <Inked id={`circle-${circle.id}`} path={areaPath(outline, view, sheet)} look={circle} />;
+  return <Inked id={`circle-${circle.id}`} path={circlePath(circle, view, sheet)} look={circle} />;
 });
 
 const DrawnWedge = memo(function DrawnWedge({ wedge, view, sheet }: Placed & { wedge: Wedge }) {
@@ -53,7 +91,14 @@ const DrawnHollow = memo(function DrawnHollow({ marker, view, sheet }: Placed & 
 /** Hollow marks come by the dozen, so they are drawn on the sheet; other markers are pinned over it. */
 export const isDrawn = (marker: Marker) => marker.symbol === 'hollow' && !marker.draggable;
 
-export function Drawing({ scene, rings, ...placed }: Placed & { scene: Scene; rings: readonly Circle[] }) {
+type Props = Placed & {
+  scene: Scene;
+  rings: readonly Circle[];
+  ringLabels: readonly RimLabel[];
+  cased: boolean;
+};
+
+export function Drawing({ scene, rings, ringLabels, cased, ...placed }: Props) {
   const { width, height } = placed.sheet;
   return (
     <Svg
@@ -65,6 +110,11 @@ export function Drawing({ scene, rings, ...placed }: Placed & { scene: Scene; ri
       {rings.map((ring) => (
         <DrawnCircle key={ring.id} circle={ring} {...placed} />
       ))}
+      {ringLabels.map((label) => (
+        <RingLabel key={label.id} label={label} view={placed.view} />
+      ))}
+      {cased && scene.circles?.map((circle) => <Casing key={circle.id} of={circle} {...placed} />)}
+      {cased && scene.lines?.map((line) => <Casing key={line.id} of={line} {...placed} />)}
       {scene.wedges?.map((wedge) => (
         <DrawnWedge key={wedge.id} wedge={wedge} {...placed} />
       ))}

@@ -3,11 +3,9 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import { useChartInks } from '../inks';
+import { SQUARE_DP } from '../symbols';
 import { perDpAt, zoomOf, type Size, type Viewpoint } from '../viewpoint';
 import { OWN_LAYER, transformBetween } from './layer';
-
-/** A quarter of a tile, so that stored tiles end on a line. */
-const SQUARE_DP = 64;
 
 /** The grey grid under everything. It repeats, so it has no edge however fast the chart is thrown. */
 export const Grid = memo(function Grid({ live, size }: { live: SharedValue<Viewpoint>; size: Size }) {

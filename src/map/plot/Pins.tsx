@@ -80,17 +80,9 @@ export const MarkerPin = memo(function MarkerPin({ marker, ...pin }: Live & { ma
 
 export const LabelPin = memo(function LabelPin({ label, ...pin }: Live & { label: RimLabel }) {
   const { page, [label.ink]: borderColor } = usePalette();
-  const { blank } = useChartInks();
   return (
     <Pin {...pin} at={label.at} style={styles.label}>
-      <View
-        testID={`label-${label.id}`}
-        style={
-          label.minor
-            ? [styles.minor, { backgroundColor: blank }]
-            : [styles.major, { backgroundColor: page, borderColor }]
-        }
-      >
+      <View testID={`label-${label.id}`} style={[styles.pill, { backgroundColor: page, borderColor }]}>
         <Text kind="tab" ink={label.ink} numberOfLines={1} maxFontSizeMultiplier={FIXED_ROW_FONT_SCALE}>
           {label.text}
         </Text>
@@ -111,6 +103,5 @@ const styles = StyleSheet.create({
   marker: { width: SYMBOL_DP, marginLeft: -SYMBOL_DP / 2 },
   grip: { pointerEvents: 'box-only', cursor: 'pointer' },
   label: { width: LABEL_DP, marginLeft: -LABEL_DP / 2, alignItems: 'center', justifyContent: 'center' },
-  major: { paddingHorizontal: 7, paddingVertical: 2, borderWidth: 1, borderRadius: CORNER.round },
-  minor: { paddingHorizontal: 3, borderRadius: 4 },
+  pill: { paddingHorizontal: 7, paddingVertical: 2, borderWidth: 1, borderRadius: CORNER.round },
 });

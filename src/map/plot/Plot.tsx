@@ -5,6 +5,7 @@ import useLatestCallback from 'use-latest-callback';
 import { fromWorld, type WorldPoint } from '../../lib/tiles/mercator';
 import type { LengthUnit } from '../../lib/units/measures';
 import type { Clearing } from '../framing';
+import { useChartInks } from '../inks';
 import { GLIDE_MS, type RendererProps } from '../renderer';
 import type { Circle } from '../scene';
 import type { Ground } from '../useGround';
@@ -29,6 +30,7 @@ type Props = RendererProps & { ground: Ground; clearing: Clearing; unit: LengthU
 /** Our own renderer, which needs no key and no network. */
 export function Plot({ ref, scene, size, view, ground, clearing, unit, still, onTaken, ...events }: Props) {
   const surface = useRef<View>(null);
+  const { blank } = useChartInks();
   const liveView = useLiveView(view, events.onView);
   const { live, glide, jump } = liveView;
   useImperativeHandle(ref, () => ({
@@ -36,12 +38,7 @@ export function Plot({ ref, scene, size, view, ground, clearing, unit, still, on
   }));
 
   const { grips, held, onDrop } = useGrips(scene.markers, events.onMarkerDragEnd);
-  const onPress = useLatestCallback((point: WorldPoint) => {
-    if (!events.onLongPress) return;
-    // Whatever the press places must stay under the finger.
-    onTaken();
-    events.onLongPress(fromWorld(point));
-  });
+  const onPress = useLatestCallback((point: WorldPoint) => events.onLongPress(fromWorld(point)));
   const touches = useTouches({ view: liveView, size, grips, held, onTaken, onDrop, onPress });
   useWheel(surface, { view: liveView, size, onTaken, still });
 
@@ -58,13 +55,24 @@ export function Plot({ ref, scene, size, view, ground, clearing, unit, still, on
   const labels = useMemo(() => rimLabels(circles, rings, view, clearing), [circles, rings, view, clearing]);
 
   const picture = (
-    <View ref={surface} collapsable={false} style={[StyleSheet.absoluteFill, still && styles.still]}>
+    <View
+      ref={surface}
+      collapsable={false}
+      style={[StyleSheet.absoluteFill, { backgroundColor: blank }, still && styles.still]}
+    >
       <Grid live={live} size={size} />
       <MovingSheet live={live} view={view} marginDp={MARGIN_DP}>
         <Tiles ground={ground} view={view} sheet={sheet} />
-        <Drawing scene={scene} rings={rings} view={view} sheet={sheet} />
+        <Drawing
+          scene={scene}
+          rings={rings}
+          ringLabels={labels.rings}
+          cased={ground.hasPictures}
+          view={view}
+          sheet={sheet}
+        />
       </MovingSheet>
-      {labels.map((label) => (
+      {labels.circles.map((label) => (
         <LabelPin key={label.id} label={label} live={live} held={held} />
       ))}
       {scene.markers

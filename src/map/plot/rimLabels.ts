@@ -4,12 +4,11 @@ import type { Clearing } from '../framing';
 import type { Circle } from '../scene';
 import { metresPerDpOf, spotAt, worldAt, type Spot, type Viewpoint } from '../viewpoint';
 
-export type RimLabel = { id: string; at: LatLon; text: string; ink: Circle['ink']; minor: boolean };
+export type RimLabel = { id: string; at: LatLon; text: string; ink: Circle['ink'] };
 
 const LABEL_DP = { width: 52, height: 20 };
 /** A smaller circle would be hidden by its own label. */
 const LEAST_RADIUS_DP = 28;
-const MOST_RING_LABELS = 6;
 const CIRCLE_BEARINGS = [180, 0, 270, 90];
 const RING_BEARINGS = [45, 225, 315, 135];
 
@@ -35,23 +34,23 @@ export function rimLabels(
   const middle = fromWorld(worldAt(view, clearing.middle));
   const towardsSight = (centre: LatLon) => (fits(centre) ? [] : [bearingTo(centre, middle)]);
 
-  function place({ id, centre, radiusM, label, ink }: Circle, bearings: number[], minor: boolean) {
+  function place({ id, centre, radiusM, label, ink }: Circle, bearings: number[]) {
     if (!label || radiusM < LEAST_RADIUS_DP * metresPerDpOf(view, centre)) return;
     const at = bearings.map((bearing) => pointAt(centre, bearing, radiusM)).find(fits);
-    if (at) labels.push({ id, at, text: label, ink: minor ? 'quiet' : ink, minor });
+    if (at) labels.push({ id, at, text: label, ink });
   }
 
-  for (const circle of circles) place(circle, [...CIRCLE_BEARINGS, ...towardsSight(circle.centre)], false);
-  const majors = labels.length;
+  for (const circle of circles) place(circle, [...CIRCLE_BEARINGS, ...towardsSight(circle.centre)]);
+  const ofCircles = [...labels];
 
   // Ring labels read as a ruler, so they share the one bearing that shows most of them.
   const [innermost] = rings;
-  if (!innermost) return labels;
+  if (!innermost) return { circles: ofCircles, rings: [] };
   const shownOn = (bearing: number) =>
     rings.filter(({ centre, radiusM }) => fits(pointAt(centre, bearing, radiusM))).length;
   const bearing = [...RING_BEARINGS, ...towardsSight(innermost.centre)].reduce((best, next) =>
     shownOn(next) > shownOn(best) + 1 || !shownOn(best) ? next : best,
   );
-  for (const ring of rings) place(ring, [bearing], true);
-  return labels.slice(0, majors + MOST_RING_LABELS);
+  for (const ring of rings) place(ring, [bearing]);
+  return { circles: ofCircles, rings: labels.slice(ofCircles.length) };
 }

@@ -2,13 +2,14 @@ import { useEffect, useRef } from 'react';
 import { useSharedValue } from 'react-native-reanimated';
 import useLatestCallback from 'use-latest-callback';
 import { fromWorld, toWorld } from '../../lib/tiles/mercator';
-import type { ChartEvents, Scene } from '../scene';
+import type { RendererProps } from '../renderer';
+import type { Scene } from '../scene';
 import type { Grip } from './fingers';
 
 /** A dropped marker waits this long for the scene to move it, and then goes where the scene says. */
 const AWAIT_SCENE_MS = 250;
 
-export function useGrips(markers: Scene['markers'], onMarkerDragEnd: ChartEvents['onMarkerDragEnd']) {
+export function useGrips(markers: Scene['markers'], onMarkerDragEnd: RendererProps['onMarkerDragEnd']) {
   const grips = useSharedValue<readonly Grip[]>([]);
   const held = useSharedValue<Grip | null>(null);
   const letGo = useRef<ReturnType<typeof setTimeout>>(undefined);
@@ -21,9 +22,7 @@ export function useGrips(markers: Scene['markers'], onMarkerDragEnd: ChartEvents
   useEffect(() => () => clearTimeout(letGo.current), []);
 
   const onDrop = useLatestCallback((grip: Grip) => {
-    // The scene may have locked it since the finger came down.
-    if (markers?.some(({ id, draggable }) => id === grip.id && draggable))
-      onMarkerDragEnd?.(grip.id, fromWorld(grip));
+    onMarkerDragEnd(grip.id, fromWorld(grip));
     clearTimeout(letGo.current);
     letGo.current = setTimeout(() => held.set(null), AWAIT_SCENE_MS);
   });

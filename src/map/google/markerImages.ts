@@ -1,0 +1,51 @@
+// Written by scripts/build-markers.ts.
+export const MARKER_IMAGES = {
+  anchor: {
+    text: require('../../../assets/markers/anchor-text.png'),
+    quiet: require('../../../assets/markers/anchor-quiet.png'),
+    accent: require('../../../assets/markers/anchor-accent.png'),
+    good: require('../../../assets/markers/anchor-good.png'),
+    caution: require('../../../assets/markers/anchor-caution.png'),
+    danger: require('../../../assets/markers/anchor-danger.png'),
+  },
+  boat: {
+    text: require('../../../assets/markers/boat-text.png'),
+    quiet: require('../../../assets/markers/boat-quiet.png'),
+    accent: require('../../../assets/markers/boat-accent.png'),
+    good: require('../../../assets/markers/boat-good.png'),
+    caution: require('../../../assets/markers/boat-caution.png'),
+    danger: require('../../../assets/markers/boat-danger.png'),
+  },
+  dot: {
+    text: require('../../../assets/markers/dot-text.png'),
+    quiet: require('../../../assets/markers/dot-quiet.png'),
+    accent: require('../../../assets/markers/dot-accent.png'),
+    good: require('../../../assets/markers/dot-good.png'),
+    caution: require('../../../assets/markers/dot-caution.png'),
+    danger: require('../../../assets/markers/dot-danger.png'),
+  },
+  hollow: {
+    text: require('../../../assets/markers/hollow-text.png'),
+    quiet: require('../../../assets/markers/hollow-quiet.png'),
+    accent: require('../../../assets/markers/hollow-accent.png'),
+    good: require('../../../assets/markers/hollow-good.png'),
+    caution: require('../../../assets/markers/hollow-caution.png'),
+    danger: require('../../../assets/markers/hollow-danger.png'),
+  },
+  cross: {
+    text: require('../../../assets/markers/cross-text.png'),
+    quiet: require('../../../assets/markers/cross-quiet.png'),
+    accent: require('../../../assets/markers/cross-accent.png'),
+    good: require('../../../assets/markers/cross-good.png'),
+    caution: require('../../../assets/markers/cross-caution.png'),
+    danger: require('../../../assets/markers/cross-danger.png'),
+  },
+  handle: {
+    text: require('../../../assets/markers/handle-text.png'),
+    quiet: require('../../../assets/markers/handle-quiet.png'),
+    accent: require('../../../assets/markers/handle-accent.png'),
+    good: require('../../../assets/markers/handle-good.png'),
+    caution: require('../../../assets/markers/handle-caution.png'),
+    danger: require('../../../assets/markers/handle-danger.png'),
+  },
+};
