@@ -1,5 +1,6 @@
 import { pointAt } from '../../src/lib/geo/sphere';
-import { ANCHORAGE, fire, mount, screen, settle, wait } from '../support/app';
+import { ANCHORAGE, fire, killApp, screen, settle, wait } from '../support/app';
+import { phone } from '../support/phone';
 
 export const SIZE = { width: 360, height: 400 };
 
@@ -16,28 +17,30 @@ export const around = (anchor = ANCHORAGE, key = 'watch') => ({ key, points: [an
 
 /** Shows a chart by itself in a new process, and gives the function that changes its props. */
 export async function showChart(props = {}, { theme = 'dark', size = SIZE } = {}) {
-  let change;
-  await mount(() => {
-    const { useState } = require('react');
-    const { GestureHandlerRootView } = require('react-native-gesture-handler');
-    const { SeaChart } = require('../../src/features/charts/SeaChart');
-    const { ThemeChoice } = require('../../src/theme/theme');
-    return function Shown() {
-      const [state, setState] = useState({ scene: watchScene(), framing: around(), theme, ...props });
-      change = (next) => setState((before) => ({ ...before, ...next }));
-      const { theme: name, ...chart } = state;
-      return (
-        <GestureHandlerRootView>
-          <ThemeChoice value={name}>
-            <SeaChart {...chart} />
-          </ThemeChoice>
-        </GestureHandlerRootView>
-      );
-    };
-  });
+  killApp();
+  phone.appState = 'active';
+  jest.resetModules();
+  require('react-native').Platform.OS = phone.os;
+  const library = (globalThis.runningApp.library = require('@testing-library/react-native/pure'));
+  globalThis.IS_REACT_ACT_ENVIRONMENT = true;
+  const { GestureHandlerRootView } = require('react-native-gesture-handler');
+  const { SeaChart } = require('../../src/features/charts/SeaChart');
+  const { ThemeChoice } = require('../../src/theme/theme');
+  await require('../../src/services/settings').loadSettings();
+
+  const shown = { scene: watchScene(), framing: around(), theme, ...props };
+  const tree = ({ theme: name, ...chart }) => (
+    <GestureHandlerRootView>
+      <ThemeChoice value={name}>
+        <SeaChart {...chart} />
+      </ThemeChoice>
+    </GestureHandlerRootView>
+  );
+  library.render(tree(shown));
+  await settle();
   if (size) await fire(screen.getByTestId('chart'), 'layout', { nativeEvent: { layout: size } });
   return async (next) => {
-    await settle(() => change(next));
+    await settle(() => screen.rerender(tree(Object.assign(shown, next))));
     await wait(1);
   };
 }
