@@ -1,0 +1,51 @@
+import { useState } from 'react';
+import { t } from '../../i18n';
+import { writeMoment, writePressure } from '../../i18n/write';
+import { writeReading } from '../../i18n/writeWeather';
+import { readingsFrom, type PressureReading } from '../../lib/barometer/reading';
+import { deleteReading } from '../../services/barometer/readings';
+import { useUnits } from '../../store/settings';
+import { Button, IconButton } from '../../ui/Button';
+import { Heading, RowCard } from '../../ui/Card';
+import { confirm } from '../../ui/confirm';
+import { Row } from '../../ui/Row';
+
+const ROWS_AT_A_TIME = 6;
+
+/** Newest first, so that a slip of the finger can be taken out. */
+export function HandReadings({ readings }: { readings: PressureReading[] }) {
+  const unit = useUnits().pressure;
+  const [rows, setRows] = useState(ROWS_AT_A_TIME);
+  const entered = readingsFrom('manual', readings).reverse();
+  if (!entered.length) return null;
+
+  async function remove(reading: PressureReading) {
+    const question = { title: t('barometer.entry.deleteTitle'), text: writeReading(reading, unit) };
+    if (await confirm({ ...question, yes: t('common.delete'), destructive: true }))
+      await deleteReading(reading);
+  }
+  return (
+    <>
+      <Heading title={t('barometer.entry.list')} />
+      <RowCard>
+        {entered.slice(0, rows).map((reading) => (
+          <Row
+            key={reading.t}
+            label={writePressure(reading.hPa, unit)}
+            summary={writeMoment(reading.t)}
+            end={
+              <IconButton
+                icon="delete-outline"
+                label={t('barometer.entry.delete', { reading: writeReading(reading, unit) })}
+                onPress={() => remove(reading)}
+              />
+            }
+          />
+        ))}
+      </RowCard>
+      {rows < entered.length && (
+        <Button look="plain" label={t('barometer.entry.earlier')} onPress={() => setRows(2 * rows)} />
+      )}
+    </>
+  );
+}
