@@ -31,16 +31,16 @@ function foghorn(s: number) {
 }
 
 type Partials = readonly (readonly [ratio: number, level: number, decayS: number])[];
-/** Hum, prime, tierce, quint, nominal and upper partials of a cast bell. */
+/** Hum, prime with its beat, tierce, quint, nominal, and the upper partials that make the clang. */
 const BELL: Partials = [
-  [0.5, 0.35, 1.6],
-  [1, 1, 1.1],
-  [1.004, 0.5, 1.1],
-  [1.19, 0.6, 0.8],
-  [1.5, 0.35, 0.6],
-  [2, 0.9, 0.5],
-  [2.66, 0.4, 0.25],
-  [3.01, 0.35, 0.18],
+  [0.5, 0.25, 0.9],
+  [1, 1, 0.42],
+  [1.004, 0.25, 0.42],
+  [1.19, 0.45, 0.3],
+  [1.5, 0.2, 0.2],
+  [2, 0.8, 0.2],
+  [2.66, 0.55, 0.09],
+  [3.01, 0.45, 0.06],
 ];
 const BAR: Partials = [
   [1, 1, 0.5],
@@ -57,21 +57,46 @@ function strike(s: number, hz: number, partials: Partials) {
   return Math.min(1, s / 0.002) * ringing;
 }
 
-/** Rung rapidly in pairs, as at anchor in fog. */
+/** Each blow stops the one before: left ringing, the two would cancel by chance, and the blows run together. */
+const peal = (s: number, cycleS: number, blows: [atS: number, hz: number][], partials: Partials) =>
+  blows.reduce(
+    (all, [atS, hz], i) =>
+      all +
+      gate(s, -1, blows[i + 1]?.[0] ?? cycleS - 0.05, blows[i + 1] ? 0.006 : 0.15) *
+        strike(s - atS, hz, partials),
+    0,
+  );
+
+/** Struck in pairs, as the hours are aboard. */
 const bell = (s: number) =>
-  gate(s, 0, 3, 0.002) *
-  Math.min(1, (3 - s) / 0.3) *
-  [0, 0.28, 0.8, 1.08, 1.6, 1.88].reduce((all, atS) => all + strike(s - atS, 1180, BELL), 0);
+  peal(
+    s,
+    3,
+    [0, 0.28, 0.76, 1.04, 1.52, 1.8, 2.28, 2.56].map((atS) => [atS, 1180]),
+    BELL,
+  );
+
+/** Three falling notes on metal bars. */
+const chime = (s: number) =>
+  peal(
+    s,
+    2,
+    [
+      [0, 1319],
+      [0.4, 1047],
+      [0.8, 784],
+    ],
+    BAR,
+  );
 
 /** "Ah-oo-gah": a motor winds a toothed wheel up against a diaphragm, then runs down. */
 function klaxon(s: number) {
+  if (s < 0) return 0;
   const [lowHz, riseHz, windUpS] = [170, 190, 0.16];
   const hz = lowHz + riseHz * (1 - Math.exp(-s / windUpS));
   const turns =
     (lowHz + riseHz) * s - riseHz * windUpS * (1 - Math.exp(-s / windUpS)) - 260 * Math.max(0, s - 0.85) ** 2;
-  const teeth = sum(20, (n) =>
-    n * hz < 4500 ? resonance(n * hz, 1500, 1.2) * Math.sin(TAU * n * turns + 0.5 * n * n) : 0,
-  );
+  const teeth = sum(24, (n) => resonance(n * hz, 1500, 1.1) * Math.sin(TAU * n * turns + 0.5 * n * n));
   return gate(s, 0, 1.15, 0.04) * teeth * (1 + 0.3 * Math.sin((TAU * turns) / 6));
 }
 
@@ -80,7 +105,7 @@ const beep = (s: number, hz: number, fromS: number, lastsS: number) =>
 
 export const VOICES: Record<Sound, Voice> = {
   foghorn: { cycleS: 3, drive: 2.5, at: foghorn },
-  bell: { cycleS: 3, drive: 3, at: bell },
+  bell: { cycleS: 3, drive: 3.2, at: bell },
   klaxon: { cycleS: 1.4, drive: 2.5, at: klaxon },
   warble: {
     cycleS: 2,
@@ -88,11 +113,5 @@ export const VOICES: Record<Sound, Voice> = {
     at: (s) => sum(6, (n) => beep(s, n % 2 ? 1250 : 940, 0.25 * (n - 1), 0.25)),
   },
   pips: { cycleS: 1.5, drive: 1.5, at: (s) => sum(3, (n) => beep(s, 880 * 1.26 ** n, 0.3 * (n - 1), 0.22)) },
-  chime: {
-    cycleS: 2,
-    drive: 2.5,
-    at: (s) =>
-      Math.min(1, (2 - s) / 0.2) *
-      [1319, 1047, 784].reduce((all, hz, i) => all + strike(s - 0.4 * i, hz, BAR), 0),
-  },
+  chime: { cycleS: 2, drive: 2, at: chime },
 };
