@@ -44,6 +44,7 @@ export const barometer = {
   sensor: {
     none: 'No pressure sensor',
     noneWhy: 'Enter the ship’s barometer by hand, at least every 3 h, for the trend and the storm warning.',
+    byHand: 'No pressure sensor: read by hand every 3 h',
     notWatching: 'Not watching',
     unasked: 'An iPhone reads its barometer only with the Motion & Fitness permission.',
     denied: 'Motion & Fitness is turned off for this app, so it cannot read the barometer.',
