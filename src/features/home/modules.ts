@@ -3,6 +3,8 @@ import { t } from '../../i18n';
 import type { IconName } from '../../ui/Icon';
 
 const ICONS = {
+  ChartTab: 'map',
+  LogbookTab: 'menu-book',
   Tides: 'waves',
   WatchTimer: 'timer',
   Barometer: 'speed',
@@ -16,18 +18,15 @@ const ICONS = {
   Settings: 'settings',
 } satisfies Record<string, IconName>;
 
-type Module = keyof typeof ICONS;
+export type Module = keyof typeof ICONS;
 
-/** The way into each module that this build has. */
-export function useModules() {
+/** Gives the words, icon and tap that lead to a module: the props of a `Row`. */
+export function useWayTo() {
   const navigation = useNavigation();
-  const routes: string[] = navigation.getState()?.routeNames ?? [];
-  return (Object.keys(ICONS) as Module[])
-    .filter((name) => routes.includes(name))
-    .map((name) => ({
-      icon: ICONS[name],
-      label: t(`home.module.${name}.name`),
-      summary: t(`home.module.${name}.about`),
-      onPress: () => navigation.navigate(name as never),
-    }));
+  return (name: Module) => ({
+    icon: ICONS[name],
+    label: t(`home.module.${name}.name`),
+    summary: t(`home.module.${name}.about`),
+    onPress: () => navigation.navigate(name as never),
+  });
 }

@@ -1,1 +1,22 @@
-export const boat = {};
+export const boat = {
+  name: 'Boat name',
+  length: 'Length',
+  bowHeight: 'Bow height',
+  sizesHint: 'Bow height is from the water to the bow roller. The anchor watch uses both.',
+  draught: 'Draught',
+  draughtHint: 'Optional. For the water under the keel at low tide.',
+  mayday: 'For a MAYDAY call',
+  personsAboard: 'Persons aboard',
+  callSign: 'Call sign',
+  optional: 'Optional.',
+  mmsi: 'MMSI',
+  mmsiHint: 'Optional. Nine digits, from the ship’s radio licence.',
+  mmsiWrong: 'An MMSI has nine digits. Leave it empty if she has none.',
+  mmsiOdd: 'Check this: a boat’s MMSI begins with 2 to 7.',
+  mend: 'Not saved yet: see the marked fields.',
+  owner: 'Owner',
+  ownerName: 'Your name',
+  ownerEmail: 'Your e-mail',
+  ownerHint: 'Both are optional, and stay on this phone unless you write to support.',
+  emailWrong: 'Type an address such as name@example.org, or leave it empty.',
+};

@@ -6,14 +6,17 @@ import {
   requestCameraPermissionsAsync,
   UIImagePickerPreferredAssetRepresentationMode,
 } from 'expo-image-picker';
+import { Platform } from 'react-native';
 import { t } from '../../i18n';
 
 /** `uri` is a passing copy that the system may purge: keep it with `files.copyIn`. `mime` is '' if unknown. */
 export type Picked = { uri: string; name: string; mime: string; bytes: number };
 
-/** Each gives null if the skipper backs out. */
+/** A picker gives null if the skipper backs out. */
 export type Picker = {
-  document: (mimeTypes: string[]) => Promise<Picked | null>;
+  hasCamera: boolean;
+  /** `inPlace` is for huge files, which Android would otherwise copy on its main thread. */
+  document: (mimeTypes: string[], options?: { inPlace: boolean }) => Promise<Picked | null>;
   photo: (from: 'camera' | 'library') => Promise<Picked | null>;
 };
 
@@ -23,18 +26,20 @@ const PHOTO_OPTIONS = {
   preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Compatible,
 };
 
-// The pickers' own sizes are optional, so the copy is measured.
-const pickedAt = (uri: string, name?: string | null, mime?: string): Picked => ({
+const pickedAt = (uri: string, name?: string | null, mime?: string, bytes?: number): Picked => ({
   uri,
   name: name ?? uri.slice(uri.lastIndexOf('/') + 1),
   mime: mime ?? '',
-  bytes: new File(uri).size,
+  bytes: bytes ?? new File(uri).size,
 });
 
 export const picker: Picker = {
-  async document(type) {
-    const asset = (await getDocumentAsync({ type })).assets?.[0];
-    return asset ? pickedAt(asset.uri, asset.name, asset.mimeType) : null;
+  // Before Android 10 the camera also needs the storage permission, which the app does not hold.
+  hasCamera: !(Platform.OS === 'android' && Platform.Version < 29),
+  async document(type, options) {
+    const copyToCacheDirectory = !(options?.inPlace && Platform.OS === 'android');
+    const asset = (await getDocumentAsync({ type, copyToCacheDirectory })).assets?.[0];
+    return asset ? pickedAt(asset.uri, asset.name, asset.mimeType, asset.size) : null;
   },
   async photo(from) {
     // The system's photo chooser needs no permission.

@@ -9,6 +9,7 @@ export const picker: Picker = {
       ? { uri: asset.uri, name: asset.name, mime: asset.mimeType ?? '', bytes: asset.size ?? 0 }
       : null;
   },
-  // A phone's browser offers its camera in this same chooser.
+  // A phone's browser offers its camera in the chooser itself.
+  hasCamera: false,
   photo: () => picker.document(['image/*']),
 };

@@ -1,0 +1,72 @@
+import { dayOf, noonOf } from '../../lib/calendar/day';
+import type { Receipt } from '../../lib/maintenance/receipt';
+import {
+  lastDone,
+  type EngineMeter,
+  type MaintenanceTask,
+  type ServiceRecord,
+  type TaskTerms,
+  type Work,
+} from '../../lib/maintenance/task';
+import { put, read, write, type Sql } from './connection';
+
+const meterIn = (sql: Sql) => sql.getFirstAsync<EngineMeter>('SELECT hours, updatedAt FROM engineMeter');
+const putMeter = (sql: Sql, meter: EngineMeter) => put(sql, 'engineMeter', { ...meter, id: 'engine' });
+
+/** All that is needed to say what is due. It reads no service record, however many there are. */
+export const readSchedule = () =>
+  read(async (sql) => ({
+    tasks: await sql.getAllAsync<MaintenanceTask>(
+      'SELECT * FROM maintenanceTasks ORDER BY title COLLATE NOCASE',
+    ),
+    meter: await meterIn(sql),
+  }));
+
+/** Newest first. */
+export async function readServiceRecords(taskId: string): Promise<ServiceRecord[]> {
+  const rows = await read((sql) =>
+    sql.getAllAsync<Omit<ServiceRecord, 'attachments'> & { attachments: string }>(
+      'SELECT * FROM serviceRecords WHERE taskId = ? ORDER BY doneOn DESC, rowid DESC',
+      [taskId],
+    ),
+  );
+  return rows.map((row) => ({ ...row, attachments: JSON.parse(row.attachments) as Receipt[] }));
+}
+
+async function refreshLastDone(sql: Sql, taskId: string) {
+  const terms = await sql.getFirstAsync<TaskTerms>('SELECT * FROM maintenanceTasks WHERE id = ?', [taskId]);
+  const work = await sql.getAllAsync<Work>(
+    'SELECT doneOn, engineHours FROM serviceRecords WHERE taskId = ?',
+    [taskId],
+  );
+  if (terms) await put(sql, 'maintenanceTasks', { ...terms, ...lastDone(terms, work) });
+}
+
+export const writeMeter = (hours: number) =>
+  write('maintenance', (sql) => putMeter(sql, { hours, updatedAt: Date.now() }));
+
+export const writeTask = (terms: TaskTerms) =>
+  write('maintenance', async (sql) => {
+    await put(sql, 'maintenanceTasks', terms);
+    await refreshLastDone(sql, terms.id);
+  });
+
+export const writeServiceRecord = (record: ServiceRecord) =>
+  write('maintenance', async (sql) => {
+    await put(sql, 'serviceRecords', { ...record, attachments: JSON.stringify(record.attachments) });
+    await refreshLastDone(sql, record.taskId);
+    // A record's hours are a reading of the meter too, unless the meter has been read since.
+    const { engineHours: hours, doneOn } = record;
+    const meter = await meterIn(sql);
+    if (hours !== null && (!meter || (hours > meter.hours && doneOn >= dayOf(meter.updatedAt))))
+      await putMeter(sql, { hours, updatedAt: noonOf(doneOn).getTime() });
+  });
+
+export const deleteRecordRow = ({ id, taskId }: ServiceRecord) =>
+  write('maintenance', async (sql) => {
+    await sql.runAsync('DELETE FROM serviceRecords WHERE id = ?', [id]);
+    await refreshLastDone(sql, taskId);
+  });
+
+export const deleteTaskRows = (id: string) =>
+  write('maintenance', (sql) => sql.runAsync('DELETE FROM maintenanceTasks WHERE id = ?', [id]));
