@@ -1,6 +1,7 @@
 import compact from 'lodash/compact';
 import { t } from '../../i18n';
 import type { Incident } from '../../lib/mob/incident';
+import { markCaveat } from '../../services/mob/record';
 import { useBoat } from '../../store/boat';
 import { Card, Hairline } from '../../ui/Card';
 import { Stack } from '../../ui/Stack';
@@ -11,6 +12,7 @@ import { maydayScript } from './maydayScript';
 export function MaydayCard({ incident }: { incident: Incident }) {
   const boat = useBoat();
   const owner = compact([boat?.ownerName, boat?.ownerEmail]).join(' · ');
+  const caveat = incident.mark && markCaveat(incident);
   return (
     <Card>
       <Stack gap="xs">
@@ -33,6 +35,7 @@ export function MaydayCard({ incident }: { incident: Incident }) {
         </Stack>
       ))}
       <Hairline />
+      {!!caveat && <Text ink="caution">{caveat}</Text>}
       <Text kind="hint">{t('mob.mayday.repeat')}</Text>
       {!(boat?.name && boat.callSign && boat.mmsi) && <Text kind="hint">{t('mob.mayday.incomplete')}</Text>}
       {!!owner && (

@@ -1,8 +1,6 @@
-import type { Fix } from '../fix/fix';
-import { MINUTE_MS } from '../units/time';
-
-/** A time, with how far ahead of UTC the phone's clock then was, so that it reads the same in any later zone. */
-export type Stamp = { t: number; utcOffsetMin: number };
+import { isFresh, type Fix } from '../fix/fix';
+import type { LatLon } from '../geo/sphere';
+import type { Stamp } from './stamp';
 
 export type LogEntry = Stamp & {
   id: string;
@@ -18,15 +16,6 @@ export type LogEntry = Stamp & {
   note: string | null;
 };
 
-/** In the phone's present time zone. */
-export const stampAt = (t: number): Stamp => ({ t, utcOffsetMin: 0 - new Date(t).getTimezoneOffset() });
-
-/** 2027-06-12T20:00:00, as the phone's clock read. */
-export const localTimeOf = ({ t, utcOffsetMin }: Stamp) =>
-  new Date(t + utcOffsetMin * MINUTE_MS).toISOString().slice(0, 19);
-
-export const localDayOf = (stamp: Stamp) => localTimeOf(stamp).slice(0, 10);
-
 /** What an entry takes from a fix: all blank without one. */
 export const readingsOf = (fix: Fix | null) => ({
   lat: fix?.lat ?? null,
@@ -35,3 +24,12 @@ export const readingsOf = (fix: Fix | null) => ({
   cogDeg: fix?.cogDeg ?? null,
   sogKn: fix?.sogKn ?? null,
 });
+
+export const positionOf = ({ lat, lon }: Pick<LogEntry, 'lat' | 'lon'>): LatLon | null =>
+  lat === null || lon === null ? null : { lat, lon };
+
+/** The fix to log at `now`. A weak one will do, since the entry keeps its accuracy; an old one will not. */
+export const freshFix = (
+  { latestUsable, latest }: Record<'latestUsable' | 'latest', Fix | null>,
+  now: number,
+) => [latestUsable, latest].find((fix) => fix && isFresh(fix, now)) ?? null;

@@ -1,7 +1,7 @@
 import compact from 'lodash/compact';
 import minBy from 'lodash/minBy';
 import { isFresh, isUsable, type Fix } from '../fix/fix';
-import type { Stamp } from '../logbook/entry';
+import type { Stamp } from '../logbook/stamp';
 import { KNOT_MS } from '../units/measures';
 import { HOUR_MS, SECOND_MS } from '../units/time';
 

@@ -1,3 +1,5 @@
+import { inUtc, localClockOf } from '../logbook/stamp';
+
 /** The ITU spelling alphabet, which is the same in every language. */
 const CODE_WORDS =
   'ALFA BRAVO CHARLIE DELTA ECHO FOXTROT GOLF HOTEL INDIA JULIETT KILO LIMA MIKE NOVEMBER OSCAR PAPA QUEBEC ROMEO SIERRA TANGO UNIFORM VICTOR WHISKEY X-RAY YANKEE ZULU'.split(
@@ -14,4 +16,4 @@ export const spellOut = (callSign: string) =>
 export const inThrees = (mmsi: string) => (mmsi.match(/\d{1,3}/g) ?? []).join(' ');
 
 /** 03:12 */
-export const utcClock = (t: number) => new Date(t).toISOString().slice(11, 16);
+export const utcClock = (t: number) => localClockOf(inUtc(t));

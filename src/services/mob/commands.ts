@@ -1,6 +1,6 @@
 import { t } from '../../i18n';
 import { writeSpan } from '../../i18n/write';
-import { stampAt } from '../../lib/logbook/entry';
+import { stampAt } from '../../lib/logbook/stamp';
 import { bestFixAt, type Incident } from '../../lib/mob/incident';
 import { recentPressureHpa } from '../barometer/recent';
 import { ownPosition } from '../fixes/pipeline';

@@ -1,0 +1,73 @@
+import * as z from 'zod/mini';
+import { t } from '../../i18n';
+import { writePosition } from '../../lib/geo/notation';
+import type { LatLon } from '../../lib/geo/sphere';
+import { positionOf, type LogEntry } from '../../lib/logbook/entry';
+import { readAngle } from '../../lib/logbook/readAngle';
+import { readClock } from '../../lib/logbook/readClock';
+import { localClockOf, localDayOf, restamp } from '../../lib/logbook/stamp';
+import type { PressureUnit } from '../../lib/units/measures';
+import { requiredDay } from '../../ui/form/DateField';
+import { NOTE_CHARS, optionalNumber, optionalText, ruleFrom } from '../../ui/form/rules';
+
+const MOST_SOG_KN = 150;
+
+/** An entry as its form shows it. */
+export function typedEntry(entry: LogEntry) {
+  const position = positionOf(entry);
+  const [lat = '', lon = ''] = position ? writePosition(position).split(' ') : [];
+  const { note, cogDeg, sogKn, pressureHpa } = entry;
+  return {
+    note: note ?? '',
+    day: localDayOf(entry),
+    clock: localClockOf(entry),
+    lat,
+    lon,
+    cogDeg,
+    sogKn,
+    pressureHpa,
+  };
+}
+
+const angleRule = (axis: keyof LatLon) =>
+  ruleFrom<string>((text) =>
+    text.trim() && readAngle(text, axis) === null ? t(`logbook.entry.fault.${axis}`) : undefined,
+  );
+
+/** Checks the form and gives the corrected entry. What was not retyped keeps all its digits. */
+export function entryRules(entry: LogEntry, unit: PressureUnit) {
+  const shown = typedEntry(entry);
+  const fields = z.object({
+    note: optionalText(NOTE_CHARS),
+    day: requiredDay(),
+    clock: ruleFrom<string>((text) => (readClock(text) ? undefined : t('logbook.entry.fault.time'))),
+    lat: angleRule('lat'),
+    lon: angleRule('lon'),
+    cogDeg: optionalNumber({ least: 0, most: 360 }),
+    sogKn: optionalNumber({ least: 0, most: MOST_SOG_KN }),
+    pressureHpa: optionalNumber({ least: 850, most: 1090, unit }),
+  });
+
+  return z.pipe(
+    fields,
+    z.transform(({ note, day, clock, lat: latText, lon: lonText, ...readings }, { issues }): LogEntry => {
+      const refuse = (field: string, fault: 'future' | 'halfPosition' | 'blank') =>
+        issues.push({
+          code: 'custom',
+          input: null,
+          path: [field],
+          message: t(`logbook.entry.fault.${fault}`),
+        });
+      const { t: time, utcOffsetMin } = restamp(entry, day, readClock(clock) ?? shown.clock);
+      const lat = latText === shown.lat ? entry.lat : readAngle(latText, 'lat');
+      const lon = lonText === shown.lon ? entry.lon : readAngle(lonText, 'lon');
+
+      if (time !== entry.t && time > Date.now()) refuse('clock', 'future');
+      if ((lat === null) !== (lon === null)) refuse(lat === null ? 'lat' : 'lon', 'halfPosition');
+      else if (lat === null && !note && entry.kind !== 'mob') refuse('note', 'blank');
+
+      const accuracyM = lat === entry.lat && lon === entry.lon ? entry.accuracyM : null;
+      return { ...entry, ...readings, t: time, utcOffsetMin, lat, lon, accuracyM, note: note || null };
+    }),
+  );
+}
