@@ -1,10 +1,11 @@
 import * as z from 'zod/mini';
 import { t } from '../../i18n';
+import { SEA_LEVEL_HPA } from '../../lib/barometer/reading';
+import { readClock } from '../../lib/calendar/readClock';
 import { writePosition } from '../../lib/geo/notation';
 import type { LatLon } from '../../lib/geo/sphere';
 import { positionOf, type LogEntry } from '../../lib/logbook/entry';
 import { readAngle } from '../../lib/logbook/readAngle';
-import { readClock } from '../../lib/logbook/readClock';
 import { localClockOf, localDayOf, restamp } from '../../lib/logbook/stamp';
 import type { PressureUnit } from '../../lib/units/measures';
 import { requiredDay } from '../../ui/form/DateField';
@@ -29,6 +30,11 @@ export function typedEntry(entry: LogEntry) {
   };
 }
 
+const clockRule = z.pipe(
+  z.pipe(z.string(), z.transform(readClock)),
+  z.object({ hours: z.number(), minutes: z.number() }, { error: () => t('logbook.entry.fault.time') }),
+);
+
 const angleRule = (axis: keyof LatLon) =>
   ruleFrom<string>((text) =>
     text.trim() && readAngle(text, axis) === null ? t(`logbook.entry.fault.${axis}`) : undefined,
@@ -40,12 +46,17 @@ export function entryRules(entry: LogEntry, unit: PressureUnit) {
   const fields = z.object({
     note: optionalText(NOTE_CHARS),
     day: requiredDay(),
-    clock: ruleFrom<string>((text) => (readClock(text) ? undefined : t('logbook.entry.fault.time'))),
+    clock: clockRule,
     lat: angleRule('lat'),
     lon: angleRule('lon'),
     cogDeg: optionalNumber({ least: 0, most: 360 }),
     sogKn: optionalNumber({ least: 0, most: MOST_SOG_KN }),
-    pressureHpa: optionalNumber({ least: 850, most: 1090, unit }),
+    // On a mountain lake, the sensor logs less than any storm brings.
+    pressureHpa: optionalNumber({
+      least: Math.min(SEA_LEVEL_HPA.least, entry.pressureHpa ?? Infinity),
+      most: SEA_LEVEL_HPA.most,
+      unit,
+    }),
   });
 
   return z.pipe(
@@ -58,16 +69,16 @@ export function entryRules(entry: LogEntry, unit: PressureUnit) {
           path: [field],
           message: t(`logbook.entry.fault.${fault}`),
         });
-      const { t: time, utcOffsetMin } = restamp(entry, day, readClock(clock) ?? shown.clock);
+      const stamp = restamp(entry, day, clock);
       const lat = latText === shown.lat ? entry.lat : readAngle(latText, 'lat');
       const lon = lonText === shown.lon ? entry.lon : readAngle(lonText, 'lon');
 
-      if (time !== entry.t && time > Date.now()) refuse('clock', 'future');
+      if (stamp.t !== entry.t && stamp.t > Date.now()) refuse('clock', 'future');
       if ((lat === null) !== (lon === null)) refuse(lat === null ? 'lat' : 'lon', 'halfPosition');
       else if (lat === null && !note && entry.kind !== 'mob') refuse('note', 'blank');
 
       const accuracyM = lat === entry.lat && lon === entry.lon ? entry.accuracyM : null;
-      return { ...entry, ...readings, t: time, utcOffsetMin, lat, lon, accuracyM, note: note || null };
+      return { ...entry, ...readings, ...stamp, lat, lon, accuracyM, note: note || null };
     }),
   );
 }

@@ -1,6 +1,7 @@
-import { parseISO } from 'date-fns/parseISO';
-import type { Day } from '../calendar/day';
-import { MINUTE_MS } from '../units/time';
+import { set } from 'date-fns/set';
+import { noonOf, type Day } from '../calendar/day';
+import type { Clock } from '../calendar/readClock';
+import { HOUR_MS, MINUTE_MS } from '../units/time';
 
 /** A time, with how far ahead of UTC the phone's clock then was, so that it reads the same in any later zone. */
 export type Stamp = { t: number; utcOffsetMin: number };
@@ -26,11 +27,12 @@ export function zoneOf({ utcOffsetMin }: Stamp) {
   return `UTC${utcOffsetMin < 0 ? '-' : '+'}${hours}${minutes ? `:${String(minutes).padStart(2, '0')}` : ''}`;
 }
 
-/** Moves a stamp to a day and an HH:mm, in the zone where it was made. Left as it read, it keeps its seconds. */
-export function restamp(stamp: Stamp, day: Day, clock: string): Stamp {
-  if (day === localDayOf(stamp) && clock === localClockOf(stamp)) return stamp;
+/** Moves a stamp to a day and time, in the zone where it was made. Left as it read, it keeps its seconds. */
+export function restamp(stamp: Stamp, day: Day, clock: Clock): Stamp {
   const { t, utcOffsetMin } = stamp;
+  const wall = Date.parse(day) + clock.hours * HOUR_MS + clock.minutes * MINUTE_MS;
+  if (Math.floor(wallMs(stamp) / MINUTE_MS) === wall / MINUTE_MS) return { t, utcOffsetMin };
   // Only the phone's own zone can tell when its clocks change.
-  if (stampAt(t).utcOffsetMin === utcOffsetMin) return stampAt(parseISO(`${day}T${clock}`).getTime());
-  return { t: Date.parse(`${day}T${clock}:00Z`) - utcOffsetMin * MINUTE_MS, utcOffsetMin };
+  if (stampAt(t).utcOffsetMin === utcOffsetMin) return stampAt(set(noonOf(day), clock).getTime());
+  return { t: wall - utcOffsetMin * MINUTE_MS, utcOffsetMin };
 }

@@ -6,7 +6,7 @@ import { incidentInHand, withFix } from '../../lib/mob/incident';
 import { readOpenIncidents } from '../db/mob';
 import type { Duty } from '../duty';
 import { ownPosition } from '../fixes/pipeline';
-import { isWaiting, record, recordInLog, saveWaiting } from './record';
+import { isWaiting, record, recordInLog, retrySaving } from './record';
 import { mobState } from './state';
 
 /** MOB may have been tapped before this runs. Then one incident goes on, and the logbook keeps the other. */
@@ -35,7 +35,7 @@ export const mobDuty: Duty = {
   wantsFixes: () => !!mobState.getState().incident,
   async onFix(fix, source) {
     if (source !== 'practice') improveMark(fix);
-    await saveWaiting();
+    await retrySaving();
   },
-  onReturn: async () => void (await saveWaiting()),
+  onReturn: retrySaving,
 };

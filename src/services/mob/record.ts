@@ -12,8 +12,7 @@ const waiting = new Map<string, { incident: Incident; logNote?: string }>();
 
 export const isWaiting = (id: string) => waiting.has(id);
 
-/** Never fails: it gives whether all is saved, and keeps the rest for the next try. */
-export async function saveWaiting(): Promise<boolean> {
+async function saveWaiting(): Promise<boolean> {
   const batch = [...waiting.values()];
   if (!batch.length) return true;
   try {
@@ -34,9 +33,18 @@ export async function saveWaiting(): Promise<boolean> {
   return true;
 }
 
+let lastSave = Promise.resolve(true);
+
+/** Never fails: it gives whether all is saved, and keeps the rest for the next try. */
 export function record(incident: Incident, logNote?: string) {
   waiting.set(incident.id, { incident, logNote });
-  return saveWaiting();
+  return (lastSave = saveWaiting());
+}
+
+/** One try at a time, so that tries do not pile up behind storage that hangs. */
+export async function retrySaving() {
+  const awaited = lastSave;
+  if (!(await awaited) && lastSave === awaited) await (lastSave = saveWaiting());
 }
 
 /** How the marked position relates to the tap, in a sentence. Empty when it is the position at the tap. */

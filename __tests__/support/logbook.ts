@@ -1,0 +1,23 @@
+import { tap, type } from './app';
+import { phone } from './phone';
+
+export const MOB = 'MOB: man overboard';
+
+export const database = () => phone.databases.get('boat-captain.db');
+
+/** Every row of a table, as stored. */
+export function rowsOf(table) {
+  const [{ columns = [], values = [] } = {}] = database().exec(`SELECT * FROM ${table} ORDER BY rowid`);
+  return values.map((row) => Object.fromEntries(columns.map((column, i) => [column, row[i]])));
+}
+
+export const refuseWrites = (refused) => database().exec(`PRAGMA query_only = ${refused}`);
+
+/** From the logbook's list; it ends on the new passage. */
+export async function startPassage({ from = 'Brest', to = 'Falmouth' } = {}) {
+  await tap('New passage');
+  await type('Departure port', from);
+  await type('Destination port', to);
+  await type('Skipper', 'Maëlle');
+  await tap('Start passage');
+}
