@@ -16,7 +16,9 @@ const giveHeading = (heading) => settle(() => mockHeadingWatchers.forEach((watch
 async function expectCard(reference, turnDeg) {
   await wait(1);
   expect(screen.getByLabelText(`Compass, ${reference}`)).toBeTruthy();
-  const [{ rotate }] = require('react-native-reanimated').getAnimatedStyle(screen.getByTestId('compass-card')).transform;
+  const [{ rotate }] = require('react-native-reanimated').getAnimatedStyle(
+    screen.getByTestId('compass-card'),
+  ).transform;
   expect(parseFloat(rotate)).toBeCloseTo(turnDeg);
 }
 

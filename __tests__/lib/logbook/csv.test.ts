@@ -2,7 +2,15 @@ import fc from 'fast-check';
 import { parse } from 'papaparse';
 import { logAsCsv } from '../../../src/lib/logbook/csv';
 
-const PASSAGE = { departurePort: '@Brest', destinationPort: 'A Coruña', skipper: 'Maëlle', crew: [{ name: 'Tom', role: 'mate' }, { name: 'Ana', role: null }] };
+const PASSAGE = {
+  departurePort: '@Brest',
+  destinationPort: 'A Coruña',
+  skipper: 'Maëlle',
+  crew: [
+    { name: 'Tom', role: 'mate' },
+    { name: 'Ana', role: null },
+  ],
+};
 const ENTRY = {
   t: Date.parse('2027-06-12T22:30:05Z'),
   utcOffsetMin: 120,

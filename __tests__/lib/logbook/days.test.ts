@@ -12,12 +12,19 @@ test('a day runs from 00:00 to 24:00 local, also when it is 23 hours long', () =
     at('2027-03-27T23:00:00Z', 1),
     at('2027-03-27T22:59:59.999Z', 1),
   ];
-  expect(counts(logByDay(entries, []))).toEqual([['2027-03-29', 1], ['2027-03-28', 2], ['2027-03-27', 1]]);
+  expect(counts(logByDay(entries, []))).toEqual([
+    ['2027-03-29', 1],
+    ['2027-03-28', 2],
+    ['2027-03-27', 1],
+  ]);
 });
 
 test('a day lived twice across the date line is one day', () => {
   const entries = [at('2027-06-12T15:00Z', -12), at('2027-06-12T13:00Z', 12), at('2027-06-12T01:00Z', 12)];
-  expect(counts(logByDay(entries, []))).toEqual([['2027-06-13', 1], ['2027-06-12', 2]]);
+  expect(counts(logByDay(entries, []))).toEqual([
+    ['2027-06-13', 1],
+    ['2027-06-12', 2],
+  ]);
 });
 
 test('only days under way are expected, however far off an entry is dated', () => {
@@ -32,10 +39,15 @@ test('only days under way are expected, however far off an entry is dated', () =
 });
 
 test('every entry is listed once, under its own day', () => {
-  const stamp = fc.record({ t: fc.integer({ min: 1.8e12, max: 1.801e12 }), utcOffsetMin: fc.integer({ min: -720, max: 840 }) });
+  const stamp = fc.record({
+    t: fc.integer({ min: 1.8e12, max: 1.801e12 }),
+    utcOffsetMin: fc.integer({ min: -720, max: 840 }),
+  });
   fc.assert(
     fc.property(fc.array(stamp), (stamps) => {
-      const listed = logByDay(stamps, []).flatMap(({ day, entries }) => entries.map((entry) => localDayOf(entry) === day));
+      const listed = logByDay(stamps, []).flatMap(({ day, entries }) =>
+        entries.map((entry) => localDayOf(entry) === day),
+      );
       expect(listed).toEqual(stamps.map(() => true));
     }),
     { seed: 5 },

@@ -12,10 +12,20 @@ test.each([
   ['180 E', 'lon', 180],
 ])('%s is read as a %s', (typed, axis, deg) => expect(readAngle(typed, axis)).toBeCloseTo(deg, 9));
 
-test.each(['', 'N', '90.1', '48 60 N', '48 21 60 N', '48.5 21 N', '48 21 E', '-48 N', '48 21.5', '4.8.2', '1 2 3 4 N', '1e1'])(
-  '"%s" is no latitude',
-  (typed) => expect(readAngle(typed, 'lat')).toBeNull(),
-);
+test.each([
+  '',
+  'N',
+  '90.1',
+  '48 60 N',
+  '48 21 60 N',
+  '48.5 21 N',
+  '48 21 E',
+  '-48 N',
+  '48 21.5',
+  '4.8.2',
+  '1 2 3 4 N',
+  '1e1',
+])('"%s" is no latitude', (typed) => expect(readAngle(typed, 'lat')).toBeNull());
 
 test('it reads what the app writes', () => {
   const within = (most) => fc.double({ min: -most, max: most, noNaN: true });

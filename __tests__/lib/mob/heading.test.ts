@@ -11,7 +11,14 @@ test.each([
 );
 
 test('a flat phone with north to its left faces east', () => {
-  const fields = [[0, 20], [-20, 0], [0, -20], [20, 0], [0, 0], [NaN, 1]];
+  const fields = [
+    [0, 20],
+    [-20, 0],
+    [0, -20],
+    [20, 0],
+    [0, 0],
+    [NaN, 1],
+  ];
   const headings = fields.map(([x, y]) => headingInField({ x, y })?.deg);
   expect(headings).toEqual([0, 90, 180, 270, undefined, undefined]);
 });

@@ -22,7 +22,12 @@ test.each([
   ['an old one stays when the next fix is later still', fixAt(-16), [fixAt(60)], fixAt(-16)],
   ['an old one is not given up for a wild one', fixAt(-20), [fixAt(1, 800)], fixAt(-20)],
   ['a weak one gives way to a good one', fixAt(0, 31), [fixAt(5)], fixAt(5)],
-  ['a weak one stays once the boat has sailed further than its error', fixAt(0, 60), [fixAt(30)], fixAt(0, 60)],
+  [
+    'a weak one stays once the boat has sailed further than its error',
+    fixAt(0, 60),
+    [fixAt(30)],
+    fixAt(0, 60),
+  ],
 ])('as a mark, %s', (_, mark, fixes, expected) => expect(markAfter(mark, ...fixes)).toEqual(expected));
 
 test('a mark is labelled by when it was taken', () => {
@@ -39,6 +44,9 @@ test('the first incident of a search goes on, but not one left open from another
 
 test('the way back crosses 180° the short way, and has no bearing alongside', () => {
   const [boat, mark] = [179.9995, -179.9995].map((lon) => ({ lat: 0, lon }));
-  expect(wayBack(boat, mark)).toEqual({ distanceM: expect.closeTo(111.19, 1), bearingDeg: expect.closeTo(90) });
+  expect(wayBack(boat, mark)).toEqual({
+    distanceM: expect.closeTo(111.19, 1),
+    bearingDeg: expect.closeTo(90),
+  });
   expect(wayBack(mark, mark)).toEqual({ distanceM: 0, bearingDeg: null });
 });
