@@ -24,11 +24,11 @@
         -webkit-tap-highlight-color: transparent;
       }
       :focus-visible {
-        outline: 2px solid #f00;
+        outline: 2px solid var(--accent);
       }
       ::selection {
-        background: #600;
-        color: #f00;
+        background: var(--accent);
+        color: var(--page);
       }
     </style>
   </head>

@@ -28,7 +28,9 @@ export async function placeOf(page, testId) {
 
 export const expectAt = (page, testId, point, withinPx = 2) =>
   expect
-    .poll(async () => apart(await placeOf(page, testId), point), { message: `px from ${testId} to its place` })
+    .poll(async () => apart(await placeOf(page, testId), point), {
+      message: `px from ${testId} to its place`,
+    })
     .toBeLessThanOrEqual(withinPx);
 
 export async function fingersOn(page) {

@@ -25,7 +25,7 @@ export const anchor = {
     bowHeightM: 'Bow height',
     lengthM: 'Length',
     marginM: 'Margin',
-    bearingDeg: 'Bearing (° true)',
+    bearingDeg: 'Bearing (°T)',
     distanceM: 'Distance',
   },
   setup: {

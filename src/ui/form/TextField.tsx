@@ -21,7 +21,8 @@ export function TextField({ label, hint, error, grow, onChange, ...input }: Prop
   const edge = palette[error ? 'danger' : focused ? 'accent' : 'outline'];
   return (
     <Stack gap="xs" grow={grow}>
-      <Text kind="label" aria-hidden>
+      {/* Not in capitals: to a sailor "M" is miles. */}
+      <Text kind="chip" ink="quiet" aria-hidden>
         {label}
       </Text>
       <TextInput
