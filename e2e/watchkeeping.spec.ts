@@ -30,7 +30,10 @@ async function watchNotifications(page) {
   return titles;
 }
 
-test('check 8: the 10-minute timer notifies and rings, and an answer starts it again', async ({ app, page }) => {
+test('check 8: the 10-minute timer notifies and rings, and an answer starts it again', async ({
+  app,
+  page,
+}) => {
   const notified = await watchNotifications(page);
   await app.open();
   await openModule(app, page, 'Watch timer');

@@ -1,0 +1,63 @@
+import { pointAt } from '../src/lib/geo/sphere';
+import { dropAnchor, startPractice, typeTackle } from './support/anchoring';
+import { ANCHORAGE, expect, test } from './support/app';
+import { expectAt, fingersOn, placeOf } from './support/gestures';
+
+test('checks 2 and 3: the radius is 39.4 m, and a rode too short starts no watch', async ({ app, page }) => {
+  await app.open();
+  await app.tab('Anchor');
+  await typeTackle(app);
+  await app.sees('39.4 m');
+  await app.type('Rode (m)', '5');
+  await app.sees('Rode too short for depth.');
+  await app.sees(/GPS ±/);
+  await app.tap('Drop anchor here');
+  await app.tap('Start the watch');
+  await app.sees(/Not watching yet/);
+  await expect(page.getByRole('button', { name: 'Raise anchor' })).toHaveCount(0);
+});
+
+test('check 4: two fixes at 50 m loop the chosen sound under a full-screen alert, and again after the silence', async ({
+  app,
+  page,
+}) => {
+  await app.open();
+  await dropAnchor(app);
+  await app.tap('Sound');
+  await app.tap('Klaxon', 'radio');
+  await app.tap('Close');
+  await app.nextFix({ metres: 50 });
+  await app.sees('Outside the circle');
+  expect(await app.sounding()).toBeNull();
+  await app.nextFix({ metres: 50 });
+  await expect.poll(app.sounding).toBe('klaxon');
+  expect(await page.getByRole('alertdialog').boundingBox()).toEqual({ x: 0, y: 0, ...page.viewportSize() });
+  await app.tap('Silence 60 s');
+  await expect.poll(app.sounding).toBeNull();
+  for (let i = 0; i < 12; i++) await app.nextFix({ metres: 50 });
+  await expect.poll(app.sounding).toBe('klaxon');
+});
+
+test('dragging along the strip moves a ghost boat to where she was', async ({ app, page }) => {
+  await app.open();
+  await dropAnchor(app);
+  for (let i = 0; i < 6; i++) await app.nextFix({ metres: 20 });
+  const then = await placeOf(page, 'marker-boat');
+  for (let i = 1; i <= 14; i++)
+    await app.nextFix({ from: pointAt(ANCHORAGE, 0, 20), metres: 2 * i, bearing: 120 });
+  const strip = await page.getByRole('slider').boundingBox();
+  const y = strip.y + strip.height / 2;
+  await (await fingersOn(page)).drag({ x: strip.x + strip.width - 10, y }, { x: strip.x + 50, y });
+  await app.sees(/^20:00 · 20 m · 180°$/);
+  await expectAt(page, 'marker-ghost', then);
+});
+
+test('practice rings the foghorn when the boat drags', async ({ app, page }) => {
+  await app.open();
+  await startPractice(app);
+  await expect(page.getByTestId('line-trail-1-0')).toBeAttached();
+  await app.tap('Drag');
+  await page.clock.fastForward(90_000);
+  await expect.poll(app.sounding).toBe('foghorn');
+  await app.sees('Anchor dragging');
+});
