@@ -1,6 +1,8 @@
 import { pointAt } from '../../src/lib/geo/sphere';
 import { showDueNotifications } from './native/expo-notifications';
-import { phone } from './phone';
+import { rollBackAll } from './native/expo-sqlite';
+import { nativeCalls, phone } from './phone';
+import { osTimeout, thawTimers } from './timers';
 
 // The app's process, for tests that go through its screens. Each launch requires the app's modules afresh, so
 // reach them with `require` after it, never with `import`.
@@ -18,15 +20,25 @@ function wireReactNative() {
     return { remove: () => phone.appStateListeners.delete(listener) };
   };
   Linking.openSettings = async () => void (phone.settingsOpened += 1);
-  Vibration.vibrate = () => void (phone.vibrating = true);
-  Vibration.cancel = () => void (phone.vibrating = false);
+  Linking.sendIntent = Linking.openSettings;
+  const native = nativeCalls();
+  Vibration.vibrate = native('vibration.start', () => void (phone.vibrating = true), { sync: true });
+  Vibration.cancel = native('vibration.stop', () => void (phone.vibrating = false), { sync: true });
 }
 
 /** The process dies. What the OS holds lives on. */
 export function killApp() {
   running.library?.cleanup();
   running.library = null;
+  if (phone.process) phone.process.dead = true;
+  phone.process = null;
+  rollBackAll();
+  // Clearing Jest's timers also winds its clock back.
+  const now = Date.now();
   jest.clearAllTimers();
+  jest.setSystemTime(now);
+  // iOS does not start a dead app again for a boat that has moved a few metres.
+  if (phone.os === 'ios' && phone.location.task) phone.location.task.stalled = true;
   [
     phone.appStateListeners,
     phone.location.watchers,
@@ -41,6 +53,7 @@ export function killApp() {
 /** Starts the app's services with no screen. */
 export function startHeadless() {
   jest.resetModules();
+  phone.process = { dead: false, taskEvents: 0, overdue: new Map(), responseListeners: new Set() };
   wireReactNative();
   return require('../../src/services/startUp');
 }
@@ -48,6 +61,7 @@ export function startHeadless() {
 /** Opens the app, killing it first if it runs. */
 export async function launch() {
   killApp();
+  showDueNotifications();
   phone.appState = 'active';
   startHeadless();
   running.library = require('@testing-library/react-native/pure');
@@ -86,31 +100,67 @@ export const type = (label, text) => fire(screen.getAllByLabelText(label).at(-1)
 
 export const setAppState = (state) =>
   settle(() => {
+    showDueNotifications();
     phone.appState = state;
+    if (state === 'background' && !phone.audioMode?.shouldPlayInBackground)
+      phone.players.forEach((player) => (player.playing = false));
     phone.appStateListeners.forEach((listener) => listener(state));
+    thawTimers();
   });
 
-/** The phone takes a fix now, `metres` from `from` on `bearing`. Speed is in m/s, and -1 is unknown. */
-export function giveFix({
+/** A fix taken `ageS` ago, `metres` from `from` on `bearing`. Speed is in m/s, and -1 is unknown. */
+export function locationOf({
   from = ANCHORAGE,
   metres = 0,
   bearing = 0,
   accuracy = 5,
   speed = -1,
   heading = -1,
+  ageS = 0,
 } = {}) {
   const { lat, lon } = pointAt(from, bearing, metres);
-  const location = {
-    timestamp: Date.now(),
+  return {
+    timestamp: Date.now() - ageS * 1000,
     coords: { latitude: lat, longitude: lon, accuracy, speed, heading },
   };
-  return settle(() => {
-    const { task, watchers } = phone.location;
-    if (task && !phone.taskHandlers.size) startHeadless();
-    if (task) phone.taskHandlers.get(task.name)({ data: { locations: [location] } });
-    if (phone.appState === 'active') watchers.forEach((watcher) => watcher(location));
-  });
 }
+
+/** Android keeps a runtime that it started for the task this long after its last event. */
+const HEADLESS_LIFE_MS = 2000;
+
+/** Runs the location task, in a new runtime if the app has none. The library drops a task that is not defined. */
+export function runTask(event) {
+  const { task } = phone.location;
+  if (!task || task.stalled) return;
+  if (!phone.taskHandlers.size) {
+    startHeadless();
+    phone.process.headless = true;
+  }
+  const handler = phone.taskHandlers.get(task.name);
+  if (!handler) return void (phone.location.task = null);
+  const process = phone.process ?? {};
+  const turn = (process.lastEvent = {});
+  process.taskEvents += 1;
+  void handler(event).finally(() => {
+    process.taskEvents -= 1;
+    if (process.headless && !process.dead)
+      osTimeout(() => process.lastEvent === turn && !process.taskEvents && killApp(), HEADLESS_LIFE_MS);
+  });
+  thawTimers();
+}
+
+/** The receiver reports: to the task as one batch, and to a screen in front one by one. */
+export const giveLocations = (locations) =>
+  settle(() => {
+    const { watchers, permission, on } = phone.location;
+    if (!on || permission !== 'granted') return;
+    runTask({ data: { locations } });
+    if (phone.appState === 'active')
+      locations.forEach((location) => watchers.forEach((watcher) => watcher(location)));
+  });
+
+/** The phone takes a fix; see `locationOf`. */
+export const giveFix = (where) => giveLocations([locationOf(where)]);
 
 /** Five seconds pass, then a fix comes. */
 export async function nextFix(where) {

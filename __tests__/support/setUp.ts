@@ -1,5 +1,6 @@
 import { loadSqlite } from './native/expo-sqlite';
 import { resetPhone } from './phone';
+import { freezeTimersInBackground } from './timers';
 
 jest.mock(
   'react-native-safe-area-context',
@@ -14,6 +15,7 @@ beforeEach(() => {
     now: Date.UTC(2027, 5, 12, 18),
     doNotFake: ['nextTick', 'queueMicrotask', 'performance'],
   });
+  freezeTimersInBackground();
 });
 afterEach(() => require('./app').killApp());
 afterAll(() => resetPhone());

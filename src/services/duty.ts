@@ -10,6 +10,8 @@ export type Duty = {
   wantsFixes?: () => boolean;
   /** Each sampled fix, weak ones too, in order. It may be late: see `isFresh`. */
   onFix?: (fix: Fix, source: FixSource) => Promise<void>;
+  /** Gets each fix at once, without waiting for its last to finish; and storage counts as unread until it is restored. */
+  vital?: boolean;
   /** At launch and on each return to the foreground. */
   onReturn?: () => Promise<void>;
 };

@@ -1,8 +1,12 @@
 import { createStore } from 'zustand/vanilla';
-import { restoreAlarms } from './alarms/alarms';
+import { adoptPendingAlarms, repostLostAlarms, restoreAlarms } from './alarms/alarms';
 import { loadBoat } from './boat';
 import { duties } from './duty';
+import { within } from './queue';
 import { loadSettings } from './settings';
+
+const SETTINGS_LIMIT_MS = 3000;
+const DUTY_LIMIT_MS = 12_000;
 
 export const storageState = createStore<{ settingsRead: boolean; restored: boolean; failure: unknown }>(
   () => ({
@@ -15,17 +19,25 @@ export const storageState = createStore<{ settingsRead: boolean; restored: boole
 let restoring: Promise<boolean> | undefined;
 
 async function restore() {
+  // Whatever the anchor watch can do without is reported when unreadable, but stops no watch.
+  const failures: unknown[] = [];
+  const tolerate = (limitMs: number, work: Promise<void>) =>
+    within(limitMs, work).catch((error: unknown) => failures.push(error));
   try {
-    // Defaults are safe, so unreadable settings are reported but stop no watch.
-    const failure = await loadSettings().catch((error: unknown) => error);
+    await tolerate(SETTINGS_LIMIT_MS, loadSettings());
     storageState.setState({ settingsRead: true });
-    await Promise.all([loadBoat(), restoreAlarms()]);
-    await Promise.all(duties.map((duty) => duty.restore()));
-    storageState.setState({ restored: true, failure: failure ?? null });
+    await restoreAlarms();
+    await tolerate(DUTY_LIMIT_MS, loadBoat());
+    await Promise.all(
+      duties.map((duty) => (duty.vital ? duty.restore() : tolerate(DUTY_LIMIT_MS, duty.restore()))),
+    );
+    await repostLostAlarms();
+    storageState.setState({ restored: true, failure: failures[0] ?? null });
     return true;
   } catch (failure) {
-    restoring = undefined;
     storageState.setState({ failure });
+    await adoptPendingAlarms();
+    restoring = undefined;
     return false;
   }
 }

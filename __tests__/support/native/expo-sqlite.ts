@@ -1,10 +1,26 @@
 import initSqlJs from 'sql.js';
-import { phone } from '../phone';
+import { nativeCalls, phone } from '../phone';
 
 /** Loading the WebAssembly takes real time, which fake timers would not wait for. */
 export const loadSqlite = async () => (globalThis.sqlJs ??= await initSqlJs());
 
-export async function openDatabaseAsync(name) {
+const native = nativeCalls();
+
+function rollBack(db) {
+  try {
+    db.exec('ROLLBACK');
+  } catch {
+    // No transaction was open.
+  }
+}
+
+/** What a dead process had not committed is lost. */
+export const rollBackAll = () => phone.databases.forEach(rollBack);
+
+const kindOf = (source) =>
+  /^\s*(INSERT|UPDATE|DELETE)/.test(source) ? 'write' : source === 'BEGIN' ? 'begin' : 'other';
+
+export const openDatabaseAsync = native('sqlite.open', (name) => {
   if (!phone.databases.has(name)) phone.databases.set(name, new globalThis.sqlJs.Database());
   const db = phone.databases.get(name);
   function rows(source, values = []) {
@@ -18,14 +34,26 @@ export async function openDatabaseAsync(name) {
       statement.free();
     }
   }
+  // Raising `phone.sqliteHandles` kills every open handle, as Android's garbage collector can.
+  const handles = phone.sqliteHandles;
+  let closed = false;
+  const statement = (run) => (source, values) =>
+    native(`sqlite.${kindOf(source)}`, () => {
+      if (closed) throw new Error('Access to closed resource');
+      if (handles !== phone.sqliteHandles) throw new Error('Caused by: java.lang.NullPointerException');
+      return run(source, values);
+    })();
   return {
-    execAsync: async (source) => void db.exec(source),
-    getAllAsync: async (source, values) => rows(source, values),
-    getFirstAsync: async (source, values) => rows(source, values)[0] ?? null,
-    async runAsync(source, values) {
+    execAsync: statement((source) => void db.exec(source)),
+    getAllAsync: statement(rows),
+    getFirstAsync: statement((source, values) => rows(source, values)[0] ?? null),
+    runAsync: statement((source, values) => {
       rows(source, values);
       return { changes: db.getRowsModified() };
-    },
-    closeAsync: async () => {},
+    }),
+    closeAsync: native('sqlite.close', () => {
+      closed = true;
+      rollBack(db);
+    }),
   };
-}
+});

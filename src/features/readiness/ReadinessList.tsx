@@ -1,3 +1,77 @@
+import { useEffect } from 'react';
+import { Platform } from 'react-native';
+import { t } from '../../i18n';
+import { writeClock, writeSpan } from '../../i18n/write';
+import { verdictOn } from '../../lib/alarms/readiness';
+import { showPosition } from '../../services/fixes/supply';
+import { useLoudness } from '../../store/alarms';
+import { useUnits } from '../../store/settings';
+import { RowCard } from '../../ui/Card';
+import { Icon } from '../../ui/Icon';
+import { Notice } from '../../ui/Notice';
+import { Row } from '../../ui/Row';
+import { Stack } from '../../ui/Stack';
+import { Rehearsal } from './Rehearsal';
+import { withRemedy } from './remedies';
+import { useFindings } from './useFindings';
+import { useGaps } from './useGaps';
+import { wordsFor, writeShare } from './wording';
+
+function GapsNotice() {
+  const gaps = useGaps();
+  if (!gaps) return null;
+  const { count, totalMs, longest, news, note } = gaps;
+  const times = { from: writeClock(longest.t), until: writeClock(longest.untilT) };
+  return (
+    <Notice
+      tone={news ? 'caution' : 'accent'}
+      title={t('readiness.gap.title', { count, span: writeSpan(totalMs) })}
+      text={t(count === 1 ? 'readiness.gap.only' : 'readiness.gap.longest', times)}
+      action={news ? { label: t('readiness.gap.noted'), onPress: note } : undefined}
+    />
+  );
+}
+
+function RaisedNotice() {
+  const raisedFrom = useLoudness((loudness) => loudness.raisedFrom);
+  return typeof raisedFrom === 'number' ? (
+    <Notice
+      tone="accent"
+      title={t('readiness.volumeRaised.title')}
+      text={t('readiness.volumeRaised.text', { from: writeShare(raisedFrom) })}
+    />
+  ) : null;
+}
+
+/** "Ready for the night": what falls short and how to mend it, a rehearsal, then what is in order. */
 export function ReadinessList() {
-  return null;
+  useEffect(() => showPosition(), []);
+  const { circumstances, findings, shortfalls } = useFindings();
+  const unit = useUnits().length;
+  const rest = findings.filter((finding) => !shortfalls.includes(finding));
+  const system = Platform.OS === 'ios' || Platform.OS === 'android' ? Platform.OS : 'web';
+  return (
+    <Stack>
+      {shortfalls.map((finding) => {
+        const { title, text } = wordsFor(finding, circumstances, unit);
+        return <Notice key={finding} tone="caution" title={title} {...withRemedy(finding, text)} />;
+      })}
+      <GapsNotice />
+      {circumstances.volume === 1 && <RaisedNotice />}
+      <Notice tone="accent" text={t(`readiness.advice.${system}`)} />
+      <Rehearsal />
+      {rest.length > 0 && (
+        <RowCard>
+          {rest.map((finding) => {
+            const { title, text } = wordsFor(finding, circumstances, unit);
+            const good = verdictOn(finding) === 'good';
+            const mark = (
+              <Icon name={good ? 'check-circle-outline' : 'hourglass-empty'} ink={good ? 'good' : 'quiet'} />
+            );
+            return <Row key={finding} label={title} summary={text} end={mark} />;
+          })}
+        </RowCard>
+      )}
+    </Stack>
+  );
 }

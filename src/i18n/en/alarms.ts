@@ -11,11 +11,17 @@ export const alarms = {
   unarmed: { title: 'Not watching yet', body: 'The anchor is marked, but the watch has not been started.' },
   timer: { title: 'Watch timer', body: 'Time to look around.' },
   rehearsal: { title: 'Alarm test', body: 'This is how loud the alarm will be.' },
+  batteryNotice: 'Battery at {{percent}}%',
+  forgotten: {
+    title: 'No anchor watch is running',
+    body: 'An alarm was left from a watch that was not saved. If you are at anchor, set the watch again.',
+  },
   answer: {
     silence: 'Silence 60 s',
     acknowledge: 'Acknowledge',
     later: 'Remind me in 10 min',
     stopTest: 'Stop the test',
+    fromNotification: 'Silence',
   },
   alsoRinging: 'Also ringing: {{titles}}',
   practice: 'Practice, not your boat',

@@ -6,8 +6,8 @@ export const ALARM_KINDS = [
   'drag',
   'sector',
   'creep',
-  'gpsLost',
   'cannotSave',
+  'gpsLost',
   'battery',
   'unarmed',
   'timer',
@@ -28,7 +28,7 @@ export type AlarmSpec = {
   practice?: boolean;
 };
 
-/** Whether its condition `holds` is kept apart from whether it is `ringing` or waiting for `dueT`. */
+/** Whether its condition `holds` is kept apart from whether it is `ringing`, or waiting from `setT` until `dueT`. */
 export type Alarm = AlarmSpec & { setT: number; dueT: number; holds: boolean; ringing: boolean };
 export type Board = Partial<Record<AlarmKind, Alarm>>;
 
@@ -40,11 +40,17 @@ export const alarmDueAt = (spec: AlarmSpec, dueT: number, now: number): Alarm =>
   ringing: dueT <= now,
 });
 
+export function asOf(alarm: Alarm | undefined, now: number): Alarm | undefined {
+  if (!alarm || alarm.ringing || now < alarm.dueT) return alarm;
+  return alarm.holds ? { ...alarm, ringing: true } : undefined;
+}
+
 /** A quiet that was granted runs its full length, whatever the condition does meanwhile. */
-export function withCondition(alarm: Alarm | undefined, spec: AlarmSpec, holds: boolean, now: number) {
+export function withCondition(standing: Alarm | undefined, spec: AlarmSpec, holds: boolean, now: number) {
+  const alarm = asOf(standing, now);
   if (!alarm) return holds ? alarmDueAt(spec, now, now) : undefined;
   if (alarm.holds === holds) return alarm;
-  if (alarm.ringing) return holds || LATCHING.includes(alarm.kind) ? { ...alarm, holds } : undefined;
+  if (alarm.ringing && !LATCHING.includes(alarm.kind)) return undefined;
   return { ...alarm, holds, setT: now };
 }
 
@@ -53,10 +59,13 @@ export function answered(alarm: Alarm | undefined, now: number): Alarm | undefin
   return alarm.quietMs ? { ...alarm, ringing: false, setT: now, dueT: now + alarm.quietMs } : undefined;
 }
 
-export function asOf(alarm: Alarm | undefined, now: number): Alarm | undefined {
-  if (!alarm || alarm.ringing || now < alarm.dueT) return alarm;
-  return alarm.holds ? { ...alarm, ringing: true, setT: now } : undefined;
-}
+/** The clock was put back by `backMs`: a wait keeps its true length. */
+export const withClockBack = (alarm: Alarm | undefined, backMs: number, now: number) =>
+  alarm && !alarm.ringing ? { ...alarm, setT: now, dueT: alarm.dueT - backMs } : alarm;
 
 export const alarmsOn = (board: Board) => ALARM_KINDS.flatMap((kind) => board[kind] ?? []);
 export const ringingOn = (board: Board) => alarmsOn(board).filter((alarm) => alarm.ringing);
+
+/** A real watch and a rehearsal need the volume up beforehand, since a dead app cannot raise it. */
+export const needsVolume = (alarm: Alarm | undefined) =>
+  !!alarm && (alarm.ringing || alarm.kind === 'rehearsal' || (alarm.kind === 'gpsLost' && !alarm.practice));

@@ -1,5 +1,5 @@
 import range from 'lodash/range';
-import { FRESH_MS } from '../fix/fix';
+import { FIX_INTERVAL_MS } from '../fix/fix';
 import { MINUTE_MS, SECOND_MS } from '../units/time';
 import type { Alarm } from './board';
 
@@ -24,8 +24,9 @@ export function ringsFor(alarm: Alarm | undefined, ringingRepeatS: number): Ring
   if (!alarm.holds || alarm.practice) return [];
 
   const waitMs = alarm.dueT - alarm.setT;
-  // About a minute off, one repeating request does it all; that keeps the dead-man to one call a fix.
-  if (Math.abs(waitMs - MINUTE_MS) <= FRESH_MS) return [repeat(SLOW_REPEAT_S)];
+  // A minute off, one repeating request does it all; that keeps the dead-man to one call a fix.
+  const aMinuteOff = waitMs <= MINUTE_MS && waitMs > MINUTE_MS - FIX_INTERVAL_MS;
+  if (aMinuteOff && alarm.kind !== 'timer') return [repeat(SLOW_REPEAT_S)];
   const afterMs = alarm.kind === 'timer' ? TIMER_RINGS_MS : [0];
   return [
     ...afterMs.map((ms, i) => ring(`at${i}`, { kind: 'at', t: alarm.dueT + ms })),

@@ -1,4 +1,4 @@
-import { FIX_INTERVAL_MS, isFix, isUsable, type Fix, type Report } from './fix';
+import { FIX_INTERVAL_MS, FRESH_MS, isFix, isUsable, type Fix, type Report } from './fix';
 
 /** Without slack, a gap of 4.98 s would become one of 10 s. */
 const LEAST_GAP_MS = 0.9 * FIX_INTERVAL_MS;
@@ -21,3 +21,7 @@ export function sampleFixes(
   }
   return { sampler: { lastT, usableT }, fixes };
 }
+
+/** A report dated a little ahead is taken as of now. One far ahead is dropped: it would block those after it. */
+export const notAfter = (now: number, reports: readonly Report[]): Report[] =>
+  reports.filter(({ t }) => t <= now + FRESH_MS).map((report) => ({ ...report, t: Math.min(report.t, now) }));

@@ -1,64 +1,137 @@
+import memoize from 'lodash/memoize';
 import { Vibration } from 'react-native';
 import { createStore } from 'zustand/vanilla';
 import { t } from '../../i18n';
-import { ringingOn, type Alarm, type Board } from '../../lib/alarms/board';
+import { alarmsOn, ringingOn, type Alarm, type AlarmKind, type Board } from '../../lib/alarms/board';
 import { ringsFor } from '../../lib/alarms/plan';
+import type { Route } from '../../lib/alarms/readiness';
+import type { Sound } from '../../lib/alarms/sounds';
 import { notifier, type Message } from '../device/notifier';
 import { speaker } from '../device/speaker';
-import { createQueue } from '../queue';
+import { createQueue, within } from '../queue';
 
-export type Route = 'notification' | 'sound' | 'vibration';
+// No route waits for another, and none rejects: each reports its own failure.
+
+export type { Route };
 
 const ROUTE_LIMIT_MS = 3000;
 const VIBRATION_MS = [0, 800, 400];
 
 /** The routes whose last use failed. */
 export const failedRoutes = createStore<Partial<Record<Route, boolean>>>(() => ({}));
+/** The alarms whose notifications the OS refused, to be tried again. */
+export const unposted = new Set<AlarmKind>();
 
-/** Each route has its own queue and reports its own failure, so that none can stop another. */
-function guarded(route: Route) {
-  const enqueue = createQueue(ROUTE_LIMIT_MS);
-  return (use: () => unknown) =>
-    enqueue(async () => use()).then(
-      () => failedRoutes.setState({ [route]: false }),
-      () => failedRoutes.setState({ [route]: true }),
-    );
+function report(route: Route, failed: boolean) {
+  if (!!failedRoutes.getState()[route] !== failed) failedRoutes.setState({ [route]: failed });
 }
-const [byNotification, bySound, byVibration] = [
-  guarded('notification'),
-  guarded('sound'),
-  guarded('vibration'),
-];
 
-/** Overwrites first and withdraws after: a kill in between must leave something armed. */
-export function renewNotifications(before: Alarm | undefined, after: Alarm | undefined) {
-  if (before?.ringing && after?.ringing) return;
-  const rings = ringsFor(after, notifier.repeatS);
-  const spent = ringsFor(before, notifier.repeatS).filter(({ id }) => !rings.some((ring) => ring.id === id));
-  const message = after && {
-    title: t(`alarms.${after.kind}.title`),
-    body: t(`alarms.${after.kind}.body`),
-    sound: after.sound,
-  };
-  return Promise.all([
-    ...(message ? rings.map((ring) => byNotification(() => notifier.schedule(ring, message))) : []),
-    ...spent.map(({ id }) => byNotification(() => notifier.withdraw(id))),
+/** Gives false if the call fails or hangs. */
+const succeeds = (call: () => unknown) =>
+  within(ROUTE_LIMIT_MS, (async () => call())()).then(
+    () => true,
+    () => false,
+  );
+const allSucceed = async <Item>(items: Item[], call: (item: Item) => unknown) =>
+  (await Promise.all(items.map((item) => succeeds(() => call(item))))).every(Boolean);
+
+const ringsOf = (alarm: Alarm | undefined) => ringsFor(alarm, notifier.repeatS);
+
+/** `held` are the requests that the OS may still have, and `sounded` those that it may be playing. */
+const deskOf = memoize((_: AlarmKind) => ({
+  enqueue: createQueue(Infinity),
+  held: new Set<string>(),
+  sounded: new Set<string>(),
+  latest: {},
+}));
+
+const messageOf = (alarm: Alarm): Message => ({
+  title: t(`alarms.${alarm.kind}.title`),
+  body: t(alarm.practice ? 'alarms.practice' : `alarms.${alarm.kind}.body`),
+  sound: alarm.sound,
+  alarm,
+});
+
+/** Overwrites first and withdraws after: a kill or a failure in between must leave something armed. */
+async function post(kind: AlarmKind, alarm: Alarm | undefined) {
+  const { held, sounded } = deskOf(kind);
+  const rings = ringsOf(alarm);
+  const spent = [...held].filter((id) => !rings.some((ring) => ring.id === id));
+  const playing = alarm?.ringing ? [] : [...sounded];
+  const done =
+    (await allSucceed(rings, (ring) => alarm && notifier.schedule(ring, messageOf(alarm)))) &&
+    (await allSucceed(spent, (id) => notifier.cancel(id).then(() => held.delete(id))));
+  await allSucceed(playing, (id) => notifier.dismiss(id).then(() => sounded.delete(id)));
+  if (done) unposted.delete(kind);
+  else unposted.add(kind);
+  report('notification', unposted.size > 0);
+}
+
+/** Posts once `ready`. A change that is overtaken while it waits is skipped, so a slow OS builds no backlog. */
+export function renewNotifications(
+  kind: AlarmKind,
+  before: Alarm | undefined,
+  after: Alarm | undefined,
+  ready?: Promise<void>,
+) {
+  const desk = deskOf(kind);
+  const turn = (desk.latest = {});
+  for (const { id } of ringsOf(before)) {
+    desk.held.add(id);
+    if (before && (before.ringing || before.dueT <= Date.now())) desk.sounded.add(id);
+  }
+  return desk.enqueue(async () => {
+    await ready;
+    if (desk.latest === turn) await post(kind, after);
+  });
+}
+
+const pendingRequests = () => within(ROUTE_LIMIT_MS, notifier.pending()).catch(() => []);
+
+export const pendingAlarms = async () => (await pendingRequests()).map(({ alarm }) => alarm);
+
+/** Takes away the requests, pending or on show, that belong to no alarm. Gives the alarms of the pending ones. */
+export async function withdrawOrphans(board: () => Board) {
+  const [pending, shown] = await Promise.all([
+    pendingRequests(),
+    within(ROUTE_LIMIT_MS, notifier.shown()).catch(() => []),
   ]);
+  const wanted = alarmsOn(board()).flatMap(ringsOf);
+  const isOrphan = ({ id }: { id: string }) => !wanted.some((ring) => ring.id === id);
+  const orphans = pending.filter(isOrphan);
+  await Promise.all([
+    allSucceed(orphans, ({ id }) => notifier.cancel(id)),
+    allSucceed(shown.filter(isOrphan), ({ id }) => notifier.dismiss(id)),
+  ]);
+  return orphans.map(({ alarm }) => alarm);
 }
 
 let sounding = false;
 
 /** Loops the most urgent ringing alarm, or falls silent. */
-export function renewNoise(board: Board) {
+export async function renewNoise(board: Board) {
   const [first] = ringingOn(board);
-  if (!first && !sounding) return;
-  sounding = !!first;
-  return Promise.all([
-    bySound(() => (first ? speaker.loop(first.sound) : speaker.stop())),
-    byVibration(() => (first ? Vibration.vibrate(VIBRATION_MS, true) : Vibration.cancel())),
-  ]);
+  if (first) {
+    sounding = true;
+    await Promise.all([
+      succeeds(() => speaker.loop(first.sound)).then((ok) => report('sound', !ok)),
+      succeeds(() => Vibration.vibrate(VIBRATION_MS, true)).then((ok) => report('vibration', !ok)),
+    ]);
+  } else if (sounding) {
+    sounding = false;
+    await Promise.all([succeeds(speaker.stop), succeeds(() => Vibration.cancel())]);
+  }
+}
+
+/** Loads the sound at arming, so that a fault shows while someone is still awake. */
+export async function readySound(sound: Sound) {
+  if (!(await succeeds(() => speaker.prepare(sound)))) report('sound', true);
 }
 
 /** One notification and no loop: a storm, a battery running down. */
-export const sendNotice = (name: string, message: Message) =>
-  byNotification(() => notifier.schedule({ id: `notice.${name}`, when: { kind: 'now' } }, message));
+export async function sendNotice(name: string, message: Message) {
+  const sent = await succeeds(() =>
+    notifier.schedule({ id: `notice.${name}`, when: { kind: 'now' } }, message),
+  );
+  report('notification', !sent || unposted.size > 0);
+}

@@ -1,28 +1,23 @@
 import type { AlarmSound } from '../../lib/alarms/sounds';
 import { swingRadiusM, type Ground } from '../../lib/anchor/ground';
 import { groundOf, type AnchorEvent, type AnchorSession } from '../../lib/anchor/session';
-import { adjustWatch, beginWatch, lostAt } from '../../lib/anchor/watch';
-import { endAlarms, setAlarm } from '../alarms/alarms';
-import { putEvents, putSession } from '../db/anchor';
-import { write, type Sql } from '../db/connection';
-import { putState } from '../db/runningState';
+import { adjustWatch, beginWatch } from '../../lib/anchor/watch';
+import { LOST_MS } from '../../lib/fix/fix';
+import { endAlarms, retuneAlarm, setAlarm } from '../alarms/alarms';
+import { readySound } from '../alarms/routes';
+import { gps } from '../device/gps';
 import { refreshFixSupply } from '../fixes/supply';
 import { newId } from '../newId';
+import { storageState } from '../restore';
 import { changeSettings, settings } from '../settings';
-import { alarmsOf, anchorState, NOT_ANCHORED, REMINDER_MS, WATCH_STATE_NAME } from './state';
+import { putSpare } from '../spareState';
+import { RAISED_STATE_NAME, saveWatch, type Raised } from './saving';
+import { alarmsOf, anchorState, gapUntil, hasLapsed, NOT_ANCHORED, REMINDER_MS, WATCH_ALARMS } from './state';
 
-const WATCH_ALARMS = ['drag', 'sector', 'creep', 'gpsLost', 'cannotSave', 'battery'] as const;
+// Each command takes effect in memory before it waits for anything, and none fails because storage does.
 
 /** The numbers as the skipper gave them; `soundedAt` as in `AnchorSession`. */
 export type Plan = Ground & { soundedAt: number | null };
-
-const save = async (session: AnchorSession, more?: (sql: Sql) => Promise<unknown>) => {
-  if (session.practice) return;
-  await write('anchor', async (sql) => {
-    await putSession(sql, session);
-    await more?.(sql);
-  });
-};
 
 const planned = (plan: Plan) => ({
   ...groundOf(plan),
@@ -36,40 +31,53 @@ function newSession(plan: Plan, now: number, more: Partial<AnchorSession> = {}):
   return { ...blank, ...planned(plan), id: newId(), droppedAt: now, state: 'setting', alarmSound, ...more };
 }
 
-const ended = (session: AnchorSession): AnchorSession => ({
-  ...session,
-  state: 'ended',
-  endedAt: Date.now(),
-});
+/** Ends the current stay in storage. A lapsed watch ended when it last watched. */
+function saveEnd(session: AnchorSession) {
+  const state = anchorState.getState();
+  const endedAt = (hasLapsed(session) && state.watchedT) || Date.now();
+  return saveWatch({ ...session, state: 'ended', endedAt }, { events: gapUntil(state, endedAt) });
+}
+
+const remind = (session: AnchorSession) => setAlarm(alarmsOf(session).unarmed, Date.now() + REMINDER_MS);
 
 /** Marks the drop, or moves a mark, before the numbers are settled. It reminds until it is armed or raised. */
 export async function markAnchor(plan: Plan) {
   const { session: marked, watch } = anchorState.getState();
   if (watch) return;
   const session = marked ? { ...marked, ...planned(plan) } : newSession(plan, Date.now());
-  await save(session);
   anchorState.setState({ session });
-  if (!marked) await setAlarm(alarmsOf(session).unarmed, Date.now() + REMINDER_MS);
-  await refreshFixSupply();
+  await Promise.all([!marked && remind(session), saveWatch(session), refreshFixSupply()]);
 }
 
 /** Begins the watch, on the marked session if there is one. A practice watch may begin in the past. */
 export async function armWatch(plan: Plan, practiceSinceT?: number) {
-  const { session: marked, watch: running } = anchorState.getState();
-  if (running) return;
-  const armedAt = practiceSinceT ?? Date.now();
-  const base = marked ?? newSession(plan, armedAt, { practice: practiceSinceT !== undefined });
-  const session: AnchorSession = { ...base, ...planned(plan), state: 'watching', armedAt };
-  const watch = beginWatch(armedAt);
-  await save(session, (sql) => putState(sql, WATCH_STATE_NAME, watch));
-  anchorState.setState({ session, watch });
-  // The dead-man comes before location, so that a start which delivers nothing still rings.
-  await setAlarm(alarmsOf(session).gpsLost, lostAt(beginWatch(Date.now())));
-  await endAlarms('unarmed');
-  await refreshFixSupply();
+  const state = anchorState.getState();
+  const practice = practiceSinceT !== undefined;
+  if (state.watch || (practice && state.session?.practice === false)) return;
+  const sinceT = practiceSinceT ?? Date.now();
+  const base = state.session ?? newSession(plan, sinceT, { practice });
+  const session: AnchorSession = {
+    ...base,
+    ...planned(plan),
+    state: 'watching',
+    armedAt: base.armedAt ?? sinceT,
+  };
+  const gap = gapUntil(state, sinceT);
+  anchorState.setState({
+    session,
+    watch: beginWatch(sinceT),
+    watchedT: sinceT,
+    events: [...state.events, ...gap],
+  });
   const { rodeM, depthM, bowHeightM, lengthM, marginM } = plan;
-  if (!session.practice)
-    await changeSettings({ lastTackle: { rodeM, depthM, bowHeightM, lengthM, marginM } });
+  await Promise.allSettled([
+    // The dead-man comes before location, so that a start which delivers nothing still rings.
+    setAlarm(alarmsOf(session).gpsLost, Date.now() + LOST_MS).then(refreshFixSupply),
+    endAlarms('unarmed'),
+    readySound(session.alarmSound),
+    saveWatch(session, { events: gap }),
+    !session.practice && changeSettings({ lastTackle: { rodeM, depthM, bowHeightM, lengthM, marginM } }),
+  ]);
 }
 
 /** Changes a running watch without pausing it; the trail is kept and the change recorded. */
@@ -85,36 +93,43 @@ export async function adjustAnchor(plan: Plan) {
     after: groundOf(session),
   };
   anchorState.setState({ session, watch, events: [...events, event] });
-  await save(session, async (sql) => {
-    await putState(sql, WATCH_STATE_NAME, watch);
-    await putEvents(sql, session.id, [event]);
-  });
+  await saveWatch(session, { events: [event] });
 }
 
 export async function chooseAlarmSound(alarmSound: AlarmSound) {
-  const { session } = anchorState.getState();
-  if (session) anchorState.setState({ session: { ...session, alarmSound } });
-  await Promise.all([session && save({ ...session, alarmSound }), changeSettings({ alarmSound })]);
+  const before = anchorState.getState().session;
+  const session = before && { ...before, alarmSound };
+  anchorState.setState({ session });
+  const alarms = session ? [alarmsOf(session).drag, alarmsOf(session).sector] : [];
+  await Promise.all([
+    ...alarms.map(retuneAlarm),
+    session && saveWatch(session),
+    changeSettings({ alarmSound }),
+  ]);
 }
 
 /** Ends this stay and opens the next with the same numbers, unarmed. Its mark stays put until the new drop. */
 export async function reAnchor() {
-  const { session: old, fix, usableFix } = anchorState.getState();
+  const { session: old, fix, usableFix, unsaved } = anchorState.getState();
   if (!old) return;
   const session = newSession({ ...old, sector: null }, Date.now(), {
     previousId: old.id,
     practice: old.practice,
   });
-  anchorState.setState({ ...NOT_ANCHORED, session, fix, usableFix });
-  await setAlarm(alarmsOf(session).unarmed, Date.now() + REMINDER_MS);
-  await endAlarms(...WATCH_ALARMS);
-  await save(session, (sql) => putSession(sql, ended(old)));
+  const saved = saveEnd(old);
+  anchorState.setState({ ...NOT_ANCHORED, session, fix, usableFix, unsaved });
+  await Promise.all([remind(session), endAlarms(...WATCH_ALARMS), saved, refreshFixSupply()]);
 }
 
-/** Ends the watch, or cancels a mark. Afterwards nothing rings and nothing is pending. */
+/** Ends the watch, or cancels a mark, even when storage cannot be opened. Afterwards nothing rings or is pending. */
 export async function raiseAnchor() {
   const { session } = anchorState.getState();
-  if (!session) return;
+  const unread = !session && !storageState.getState().restored;
+  const saved = session && saveEnd(session);
   anchorState.setState(NOT_ANCHORED);
-  await Promise.all([endAlarms(...WATCH_ALARMS, 'unarmed'), refreshFixSupply(), save(ended(session))]);
+  await Promise.allSettled([
+    endAlarms(...WATCH_ALARMS, 'unarmed'),
+    unread ? gps.stopTask() : refreshFixSupply(),
+    unread ? putSpare(RAISED_STATE_NAME, [{ id: null, t: Date.now() }] satisfies Raised[]) : saved,
+  ]);
 }

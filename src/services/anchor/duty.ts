@@ -1,80 +1,106 @@
 import { anchorOf } from '../../lib/anchor/ground';
 import type { AnchorEvent, AnchorSession } from '../../lib/anchor/session';
-import { lostAt, stepWatch, type Watch } from '../../lib/anchor/watch';
-import { isFresh, isUsable, type Fix } from '../../lib/fix/fix';
+import { beginWatch, stepWatch, type Watch } from '../../lib/anchor/watch';
+import { isFresh, isUsable, LOST_MS, type Fix } from '../../lib/fix/fix';
+import { sampleFixes } from '../../lib/fix/sample';
 import { metresBetween } from '../../lib/geo/sphere';
-import { postponeAlarm, reportCondition, setAlarm } from '../alarms/alarms';
-import { putEvents, putSession, readEvents, readOpenSession } from '../db/anchor';
-import { read, write, type Sql } from '../db/connection';
-import { putPoint } from '../db/points';
-import { getState, putState } from '../db/runningState';
+import { alarmStands, reportCondition, setAlarm } from '../alarms/alarms';
 import type { Duty, FixSource } from '../duty';
 import { settings } from '../settings';
-import { alarmsOf, anchorState, WATCH_STATE_NAME } from './state';
-
-async function restore() {
-  const session = await readOpenSession();
-  if (!session) return;
-  const watch =
-    session.state === 'setting' ? null : await read((sql) => getState<Watch>(sql, WATCH_STATE_NAME));
-  anchorState.setState({ session, watch, events: await readEvents(session.id) });
-}
+import { restoreAnchor } from './restoring';
+import { saveArrears, saveWatch } from './saving';
+import { alarmsOf, anchorState, gapUntil, hasLapsed } from './state';
 
 const fixState = (fix: Fix) => ({ fix, ...(isUsable(fix) && { usableFix: fix }) });
 
+/** One fix outside is enough once an alarm has been answered, or when the next runtime may not remember it. */
+async function reportDrift() {
+  const { session, watch, unsaved } = anchorState.getState();
+  if (!session || !watch) return;
+  const { dragging, inSector, fixesOutside, fixesInSector } = watch.drift;
+  const { drag, sector } = alarmsOf(session);
+  await Promise.all([
+    reportCondition(drag, dragging || (fixesOutside > 0 && (unsaved || alarmStands('drag')))),
+    reportCondition(sector, inSector || (fixesInSector > 0 && (unsaved || alarmStands('sector')))),
+  ]);
+}
+
 async function judge(before: AnchorSession, watchBefore: Watch, fix: Fix) {
+  const state = anchorState.getState();
   const { earlyWarning, ignoreJumps } = settings.getState();
   const { watch, alerts } = stepWatch(before, watchBefore, fix, { ignoreJumps });
   if (watch === watchBefore) return;
   const judged = watch.usableT === fix.t;
-  const events: AnchorEvent[] = alerts.flatMap(({ t, kind }) =>
-    kind === 'gps-lost' || (kind === 'creep' && !earlyWarning) ? [] : { t, kind },
-  );
-  if (judged && fix.t > lostAt(watchBefore))
-    events.unshift({ kind: 'gap', t: watchBefore.usableT, untilT: fix.t });
+  // A late fix feeds the trail and the drift rule, but nobody was watching when it was taken.
+  const healthy = judged && (before.practice || isFresh(fix, Date.now()));
+  const events: AnchorEvent[] = [
+    ...(healthy ? gapUntil(state, fix.t) : []),
+    ...alerts.flatMap(({ t, kind }) =>
+      kind === 'gps-lost' || (kind === 'creep' && !earlyWarning) ? [] : { t, kind },
+    ),
+  ];
   const session: AnchorSession = {
     ...before,
     state: watch.drift.dragging || watch.drift.inSector ? 'alarming' : 'watching',
     furthestM: Math.max(before.furthestM, judged ? metresBetween(anchorOf(before), fix) : 0),
   };
-  anchorState.setState((state) => ({
+  anchorState.setState({
     session,
     watch,
     ...fixState(fix),
-    events: events.length ? [...state.events, ...events] : state.events,
-  }));
+    ...(healthy && { watchedT: fix.t }),
+    ...(events.length > 0 && { events: [...state.events, ...events] }),
+  });
 
   const alarms = alarmsOf(session);
-  const ringing = Promise.all([
-    reportCondition(alarms.drag, watch.drift.dragging),
-    reportCondition(alarms.sector, watch.drift.inSector),
+  // With nothing saved, the dead-man is only postponed for a skipper who has answered "Cannot save".
+  const fromMemory = session.practice
+    ? isFresh(fix, Date.now())
+    : state.unsaved && !alarmStands('cannotSave');
+  await Promise.all([
+    reportDrift(),
     events.some((event) => event.kind === 'creep') && reportCondition(alarms.creep, true),
+    healthy && fromMemory && setAlarm(alarms.gpsLost, Date.now() + LOST_MS),
+    saveWatch(session, { events, fix, healthy }),
   ]);
-  const save = async (sql: Sql) => {
-    await putSession(sql, session);
-    await putState(sql, WATCH_STATE_NAME, watch);
-    await putPoint(sql, 'anchor', session.id, fix);
-    await putEvents(sql, session.id, events);
-  };
-  const provesHealth = judged && isFresh(fix, Date.now());
-  try {
-    if (session.practice) await (provesHealth && setAlarm(alarms.gpsLost, lostAt(watch)));
-    else await (provesHealth ? postponeAlarm(alarms.gpsLost, lostAt(watch), save) : write('points', save));
-  } finally {
-    await ringing;
-  }
+  if (anchorState.getState().unsaved) await reportDrift();
+}
+
+/** Times ahead of the clock would make every fix look old. The watch forgets all but its count of fixes outside. */
+function followClockBack(fix: Fix) {
+  const { watch, fix: last } = anchorState.getState();
+  if (Math.max(watch?.lastT ?? 0, last?.t ?? 0) <= Date.now()) return;
+  const restarted = watch && { watch: { ...beginWatch(fix.t), drift: watch.drift }, watchedT: fix.t };
+  anchorState.setState({ fix: null, usableFix: null, ...restarted });
+}
+
+/** A new runtime has a new sampler, and must not count one moment twice. */
+function isSurplus(fix: Fix) {
+  const { fix: last, usableFix } = anchorState.getState();
+  return !sampleFixes({ lastT: last?.t ?? -Infinity, usableT: usableFix?.t ?? -Infinity }, [fix]).fixes
+    .length;
+}
+
+function wantsFixes() {
+  const { session } = anchorState.getState();
+  return session?.practice === false && !hasLapsed(session);
 }
 
 async function onFix(fix: Fix, source: FixSource) {
-  const { session, watch } = anchorState.getState();
-  if (!session || session.practice !== (source === 'practice')) return;
+  const { session } = anchorState.getState();
+  if (!session || hasLapsed(session) || session.practice !== (source === 'practice')) return;
+  followClockBack(fix);
+  if (!session.practice && isSurplus(fix)) return;
+  const { watch } = anchorState.getState();
   if (watch) return judge(session, watch, fix);
   anchorState.setState(fixState(fix));
-  if (!session.practice) await write('points', (sql) => putPoint(sql, 'anchor', session.id, fix));
+  await saveWatch(session, { fix });
 }
 
 export const anchorDuty = {
-  restore,
-  wantsFixes: () => anchorState.getState().session?.practice === false,
+  vital: true,
+  restore: restoreAnchor,
+  wantsFixes,
   onFix,
+  onReturn: saveArrears,
 } satisfies Duty;

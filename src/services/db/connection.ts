@@ -1,6 +1,7 @@
 import { openDatabaseAsync, type SQLiteBindValue, type SQLiteDatabase } from 'expo-sqlite';
+import { TimeoutError } from 'p-timeout';
 import { createStore } from 'zustand/vanilla';
-import { createQueue } from '../queue';
+import { createQueue, within } from '../queue';
 import { migrate } from './migrations';
 
 export type Sql = Pick<SQLiteDatabase, 'execAsync' | 'runAsync' | 'getAllAsync' | 'getFirstAsync'>;
@@ -22,11 +23,18 @@ export type Subject =
 const FILE = 'boat-captain.db';
 /** Android closes a background job after 15 s. */
 const JOB_LIMIT_MS = 10_000;
+/** What Android says once the native handle has gone, and both platforms once it is closed. */
+const DEAD_HANDLE = /NullPointerException|closed resource|already released/i;
 
 /** Counts the writes to each subject, so that screens know when to read again. */
 export const writeCounts = createStore<Partial<Record<Subject, number>>>(() => ({}));
 
-const enqueue = createQueue(JOB_LIMIT_MS);
+export const countWrite = (subjects: Subject | Subject[]) =>
+  writeCounts.setState((counts) =>
+    Object.fromEntries([subjects].flat().map((subject) => [subject, (counts[subject] ?? 0) + 1])),
+  );
+
+const enqueue = createQueue(Infinity);
 let opening: Promise<SQLiteDatabase> | undefined;
 
 async function open() {
@@ -49,9 +57,25 @@ const connection = () =>
     throw error;
   }));
 
+/** Closing rolls back what a hung job had begun, and keeps it from writing into a later job's transaction. */
+function abandonConnection() {
+  opening?.then((db) => db.closeAsync()).catch(() => {});
+  opening = undefined;
+}
+
+async function run<Result>(job: (sql: Sql) => Promise<Result>, mayRetry: boolean): Promise<Result> {
+  try {
+    return await within(JOB_LIMIT_MS, connection().then(job));
+  } catch (error) {
+    const dead = DEAD_HANDLE.test(String(error));
+    if (dead || error instanceof TimeoutError) abandonConnection();
+    if (dead && mayRetry) return run(job, false);
+    throw error;
+  }
+}
+
 /** Everything shares one queue, so keep a job short, and never call `read` or `write` inside one. */
-export const read = <Result>(job: (sql: Sql) => Promise<Result>) =>
-  enqueue(async () => job(await connection()));
+export const read = <Result>(job: (sql: Sql) => Promise<Result>) => enqueue(() => run(job, true));
 
 /** One transaction. */
 export async function write<Result>(
@@ -70,9 +94,7 @@ export async function write<Result>(
       throw error;
     }
   });
-  writeCounts.setState((counts) =>
-    Object.fromEntries([subjects].flat().map((subject) => [subject, (counts[subject] ?? 0) + 1])),
-  );
+  countWrite(subjects);
   return result;
 }
 

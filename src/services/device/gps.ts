@@ -2,21 +2,27 @@ import * as Location from 'expo-location';
 import * as TaskManager from 'expo-task-manager';
 import { Linking, Platform } from 'react-native';
 import { t } from '../../i18n';
+import type { LocationAccess, Permission } from '../../lib/alarms/readiness';
 import { FIX_INTERVAL_MS, type Report } from '../../lib/fix/fix';
 import { reportOf } from '../../lib/fix/report';
 
-export type LocationAccess = 'unasked' | 'granted' | 'denied' | 'approximate' | 'off';
+export type { LocationAccess };
 
 export type Gps = {
   access: () => Promise<LocationAccess>;
   /** Shows the system's prompt, if it still can. */
   ask: () => Promise<void>;
+  /** "Allow all the time". Null where there is no such thing. */
+  backgroundAccess: () => Promise<Permission | null>;
+  askBackground: () => Promise<void>;
   /** Missing where the app cannot open them. */
   openSettings?: () => Promise<void>;
   defineTask: (deliver: (reports: Report[]) => Promise<void>) => void;
   /** Only from the foreground. Starting again is harmless, and revives a task that has died. */
   startTask: () => Promise<void>;
   stopTask: () => Promise<void>;
+  /** True if the OS keeps tasks across restarts and has none of ours. False proves nothing. */
+  taskForgotten: () => Promise<boolean>;
   /** Fixes while the app is in front; gives the function that stops them. */
   watch: (deliver: (reports: Report[]) => void) => Promise<() => void>;
 };
@@ -43,6 +49,12 @@ export const gps: Gps = {
     return android?.accuracy === 'fine' || ios?.accuracy === 'full' ? 'granted' : 'approximate';
   },
   ask: async () => void (await Location.requestForegroundPermissionsAsync()),
+  async backgroundAccess() {
+    const { granted, status } = await Location.getBackgroundPermissionsAsync();
+    if (granted) return 'granted';
+    return status === Location.PermissionStatus.UNDETERMINED ? 'unasked' : 'denied';
+  },
+  askBackground: async () => void (await Location.requestBackgroundPermissionsAsync()),
   openSettings: () => Linking.openSettings(),
   defineTask: (deliver) =>
     TaskManager.defineTask<{ locations?: Location.LocationObject[] } | null>(TASK, ({ data }) =>
@@ -64,6 +76,7 @@ export const gps: Gps = {
   async stopTask() {
     if (await Location.hasStartedLocationUpdatesAsync(TASK)) await Location.stopLocationUpdatesAsync(TASK);
   },
+  taskForgotten: async () => !(await Location.hasStartedLocationUpdatesAsync(TASK)),
   async watch(deliver) {
     const subscription = await Location.watchPositionAsync(options(), (location) =>
       deliver(reportsOf([location])),

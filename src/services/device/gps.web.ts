@@ -40,6 +40,9 @@ export const gps: Gps = {
       const done = () => resolve();
       navigator.geolocation.getCurrentPosition(done, done, ASKING);
     }),
+  backgroundAccess: async () => null,
+  askBackground: async () => {},
+  taskForgotten: async () => false,
   defineTask(deliver) {
     task = deliver;
   },

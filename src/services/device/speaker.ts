@@ -1,32 +1,76 @@
 import { createAudioPlayer, setAudioModeAsync, type AudioPlayer } from 'expo-audio';
+import attempt from 'lodash/attempt';
+import throttle from 'lodash/throttle';
 import type { Sound } from '../../lib/alarms/sounds';
+import { SECOND_MS } from '../../lib/units/time';
 import { LOOPS } from './soundFiles';
 
 export type Speaker = {
+  /** Loads a sound ahead of need, unless one is playing. */
+  prepare: (sound: Sound) => Promise<void>;
   /** One loop at a time. Calling it again revives a loop that the system has paused. */
   loop: (sound: Sound) => Promise<void>;
   stop: () => void;
+  /** True while a browser would refuse to play, because the page has not been touched. */
+  awaitsTouch: () => boolean;
 };
 
-let current: { sound: Sound; player: AudioPlayer } | undefined;
+let loaded: { sound: Sound; player: AudioPlayer } | undefined;
+let wanted: Sound | undefined;
 
-export const speaker: Speaker = {
-  async loop(sound) {
-    // All three each time: a field left out is reset, and only a mixing session may start in the background.
-    await setAudioModeAsync({
-      playsInSilentMode: true,
-      shouldPlayInBackground: true,
-      interruptionMode: 'mixWithOthers',
-    });
-    if (current?.sound !== sound) speaker.stop();
-    const { player } = (current ??= { sound, player: createAudioPlayer(LOOPS[sound]) });
-    player.loop = true;
+// All three each time: a field left out is reset, and only a mixing session may start in the background.
+const setMode = () =>
+  setAudioModeAsync({
+    playsInSilentMode: true,
+    shouldPlayInBackground: true,
+    interruptionMode: 'mixWithOthers',
+  });
+
+function unload() {
+  const player = loaded?.player;
+  loaded = undefined;
+  attempt(() => player?.pause());
+  attempt(() => player?.remove());
+}
+
+function load(sound: Sound) {
+  if (loaded?.sound === sound) return loaded.player;
+  unload();
+  const player = createAudioPlayer(LOOPS[sound]);
+  loaded = { sound, player };
+  player.loop = true;
+  // iOS pauses when a headset drops or a call comes, and may never resume.
+  player.addListener('playbackStatusUpdate', ({ playing }) => playing || revive());
+  return player;
+}
+
+/** Plays what is wanted by now, which after a slow call may be nothing. */
+function play() {
+  if (!wanted) return;
+  try {
+    const player = load(wanted);
     player.volume = 1;
     player.play();
+  } catch (error) {
+    unload();
+    throw error;
+  }
+}
+
+const revive = throttle(() => void attempt(play), SECOND_MS);
+
+export const speaker: Speaker = {
+  async prepare(sound) {
+    await setMode();
+    load(wanted ?? sound);
+  },
+  async loop(sound) {
+    wanted = sound;
+    await setMode().finally(play);
   },
   stop() {
-    current?.player.pause();
-    current?.player.remove();
-    current = undefined;
+    wanted = undefined;
+    unload();
   },
+  awaitsTouch: () => false,
 };

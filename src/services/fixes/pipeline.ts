@@ -1,7 +1,7 @@
 import memoize from 'lodash/memoize';
 import { createStore } from 'zustand/vanilla';
-import { isFresh, isUsable, type Fix, type Report } from '../../lib/fix/fix';
-import { FRESH_SAMPLER, sampleFixes } from '../../lib/fix/sample';
+import { isFix, isFresh, isUsable, type Fix, type Report } from '../../lib/fix/fix';
+import { FRESH_SAMPLER, notAfter, sampleFixes } from '../../lib/fix/sample';
 import { soundDueAlarms } from '../alarms/alarms';
 import { duties, type Duty, type FixSource } from '../duty';
 import { createQueue } from '../queue';
@@ -15,30 +15,47 @@ export const ownPosition = createStore<{
   latestUsable: Fix | null;
   /** When the background task last proved itself with a usable fix. */
   taskFixT: number | null;
-}>(() => ({ latest: null, latestUsable: null, taskFixT: null }));
+  /** Fixes are coming, but late or dated by another clock than the phone's. */
+  misdated: boolean;
+}>(() => ({ latest: null, latestUsable: null, taskFixT: null, misdated: false }));
 
-let sampler = FRESH_SAMPLER;
+// The task has a sampler of its own, since the screen often brings the same fix first.
+const samplers = { all: FRESH_SAMPLER, task: FRESH_SAMPLER };
 
-/** A queue each, so that a slow duty never holds up the anchor watch. */
+function sample(name: keyof typeof samplers, reports: Report[], now: number) {
+  // No fix is taken ahead of the clock, so a marker that lies ahead means that the clock was put back.
+  const marker = samplers[name].lastT > now ? FRESH_SAMPLER : samplers[name];
+  const { sampler, fixes } = sampleFixes(marker, notAfter(now, reports));
+  samplers[name] = sampler;
+  return fixes;
+}
+
+/** A queue each, so that a slow duty never holds up another. */
 const queueOf = memoize((_: Duty) => createQueue(DUTY_LIMIT_MS));
 
 /** The one way in for real fixes, from the task and from the screen alike. */
 export async function deliverFixes(reports: Report[], source: Exclude<FixSource, 'practice'>) {
-  const sampled = sampleFixes(sampler, reports);
-  sampler = sampled.sampler;
-  const proof = sampleFixes(FRESH_SAMPLER, reports).fixes.findLast(
-    (fix) => isUsable(fix) && isFresh(fix, Date.now()),
-  );
-  if (source === 'task' && proof && !ownPosition.getState().taskFixT)
-    ownPosition.setState({ taskFixT: proof.t });
-  for (const fix of sampled.fixes)
-    ownPosition.setState({ latest: fix, ...(isUsable(fix) && { latestUsable: fix }) });
+  const now = Date.now();
+  const fixes = sample('all', reports, now);
+  const proof = source === 'task' && sample('task', reports, now).findLast(isUsable);
+  if (proof && isFresh(proof, now)) ownPosition.setState({ taskFixT: proof.t });
+  const misdated = !reports.some((report) => isFresh(report, now));
+  if (reports.some(isFix) && misdated !== ownPosition.getState().misdated) ownPosition.setState({ misdated });
+  for (const fix of fixes) ownPosition.setState({ latest: fix, ...(isUsable(fix) && { latestUsable: fix }) });
+  // Surplus fixes cost nothing. An event with no fix at all is still a moment awake, to ring what is due.
+  if (!fixes.length && !misdated && reports.some(isFix)) return;
 
-  if (!(await restored())) return;
-  await Promise.allSettled(
-    sampled.fixes.flatMap((fix) =>
-      duties.map((duty) => duty.onFix && queueOf(duty)(async () => duty.onFix?.(fix, source))),
-    ),
-  );
-  await soundDueAlarms();
+  const takers = (await restored()) ? duties.filter((duty) => duty.onFix) : [];
+  const handTo = (vital: boolean) =>
+    Promise.allSettled(
+      takers
+        .filter((duty) => !!duty.vital === vital)
+        .flatMap((duty) =>
+          fixes.map((fix) => {
+            const hand = async () => duty.onFix?.(fix, source);
+            return vital ? hand() : queueOf(duty)(hand);
+          }),
+        ),
+    );
+  await Promise.all([handTo(true).then(soundDueAlarms), handTo(false)]);
 }

@@ -2,48 +2,73 @@ import { createStore } from 'zustand/vanilla';
 import { gps, type LocationAccess } from '../device/gps';
 import { presence } from '../device/presence';
 import { duties } from '../duty';
-import { createQueue } from '../queue';
+import { createQueue, within } from '../queue';
 import { storageState } from '../restore';
 import { deliverFixes, ownPosition } from './pipeline';
 
-const START_LIMIT_MS = 10_000;
+const CALL_LIMIT_MS = 5000;
+const RETRY_MS = 3000;
 
-/** `access` is null until the system has been asked. `failure` is why the task last refused to start. */
-export const fixSupply = createStore<{ access: LocationAccess | null; failure: unknown }>(() => ({
-  access: null,
-  failure: null,
-}));
+export const fixSupply = createStore<{
+  /** Null until the system has been asked. */
+  access: LocationAccess | null;
+  /** Why location last refused to start or stop. */
+  failure: unknown;
+  /** Since when the task has been wanted with the app in front, and so should be delivering. */
+  taskSinceT: number | null;
+}>(() => ({ access: null, failure: null, taskSinceT: null }));
 
-const enqueue = createQueue(START_LIMIT_MS);
+const enqueue = createQueue(Infinity);
 let screensWatching = 0;
-let stopWatching: (() => void) | undefined;
+let watching: Promise<() => void> | undefined;
+let retry: ReturnType<typeof setTimeout> | undefined;
 
-async function refresh() {
-  const access = await gps.access();
-  fixSupply.setState({ access });
-  const wanted = duties.some((duty) => duty.wantsFixes?.());
-  const canStart = access === 'granted' && presence.getState().inFront;
+export const fixesWanted = () => duties.some((duty) => duty.wantsFixes?.());
 
-  if (wanted && canStart) await gps.startTask();
-  // What cannot be read from storage may be a running watch.
-  if (!wanted && storageState.getState().restored) {
-    await gps.stopTask();
+async function refreshTask(allowed: boolean) {
+  if (fixesWanted()) {
+    // Android refuses a start from behind a dialog; the return to the front comes back here.
+    if (!allowed || !presence.getState().inFront) return;
+    fixSupply.setState(({ taskSinceT }) => ({ taskSinceT: taskSinceT ?? Date.now() }));
+    await gps.startTask();
+  } else if (storageState.getState().restored) {
+    // Only then, since what cannot be read from storage may be a running watch.
+    fixSupply.setState({ taskSinceT: null });
     ownPosition.setState({ taskFixT: null });
-  }
-  if (access === 'granted' && (wanted || screensWatching > 0)) {
-    stopWatching ??= await gps.watch((reports) => void deliverFixes(reports, 'screen'));
-  } else {
-    stopWatching?.();
-    stopWatching = undefined;
+    await gps.stopTask();
   }
 }
 
+async function refreshWatcher(allowed: boolean) {
+  if (allowed && (fixesWanted() || screensWatching > 0)) {
+    await (watching ??= gps
+      .watch((reports) => void deliverFixes(reports, 'screen'))
+      .catch((error: unknown) => {
+        watching = undefined;
+        throw error;
+      }));
+  } else {
+    const stopping = watching;
+    watching = undefined;
+    (await stopping)?.();
+  }
+}
+
+async function refresh() {
+  const access = await within(CALL_LIMIT_MS, gps.access());
+  fixSupply.setState({ access });
+  const allowed = access === 'granted';
+  await within(CALL_LIMIT_MS, Promise.all([refreshTask(allowed), refreshWatcher(allowed)]));
+}
+
+function settle(failure: unknown) {
+  fixSupply.setState({ failure });
+  clearTimeout(retry);
+  if (failure && presence.getState().inFront) retry = setTimeout(() => void refreshFixSupply(), RETRY_MS);
+}
+
 /** Starts or stops location to suit the duties and screens, so that one of them stopping never stops another. */
-export const refreshFixSupply = () =>
-  enqueue(refresh).then(
-    () => fixSupply.setState({ failure: null }),
-    (failure: unknown) => fixSupply.setState({ failure }),
-  );
+export const refreshFixSupply = (): Promise<void> => enqueue(refresh).then(() => settle(null), settle);
 
 /** For a screen that shows the position; gives the function to call when it stops. It never prompts. */
 export function showPosition() {

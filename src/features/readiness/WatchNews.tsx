@@ -1,0 +1,36 @@
+import { useEffect, useState } from 'react';
+import { t } from '../../i18n';
+import { writeMoment } from '../../i18n/write';
+import { loudness } from '../../services/alarms/loudness';
+import { armWatch, raiseAnchor } from '../../services/anchor/commands';
+import { anchorState, hasLapsed, isRealWatch } from '../../services/anchor/state';
+import { useAnchor } from '../../store/anchor';
+import { Button } from '../../ui/Button';
+import { Sheet } from '../../ui/Sheet';
+import { Text } from '../../ui/Text';
+import { toast } from '../../ui/toast';
+import { writeShare } from './wording';
+
+const sayWhenVolumeIsRaised = () =>
+  loudness.subscribe(({ raisedFrom }, before) => {
+    if (typeof raisedFrom !== 'number' || before.raisedFrom !== null || !isRealWatch(anchorState.getState()))
+      return;
+    const text = t('readiness.volumeRaised.text', { from: writeShare(raisedFrom) });
+    toast(`${t('readiness.volumeRaised.title')}. ${text}`, { tone: 'accent' });
+  });
+
+/** What the skipper must hear on whichever screen is open: a watch that has lapsed, a volume that was raised. */
+export function WatchNews() {
+  useEffect(() => sayWhenVolumeIsRaised(), []);
+  const session = useAnchor((anchor) => (hasLapsed(anchor.session) ? anchor.session : null));
+  const watchedT = useAnchor((anchor) => session && anchor.watchedT);
+  const [closed, setClosed] = useState(false);
+  if (!session || closed) return null;
+  return (
+    <Sheet title={t('readiness.lapsed.title')} onClose={() => setClosed(true)}>
+      <Text>{t('readiness.lapsed.text', { moment: writeMoment(watchedT ?? session.droppedAt) })}</Text>
+      <Button label={t('readiness.lapsed.resume')} onPress={() => armWatch(session)} />
+      <Button look="outlined" label={t('readiness.lapsed.end')} onPress={raiseAnchor} />
+    </Sheet>
+  );
+}

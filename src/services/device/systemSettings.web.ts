@@ -1,0 +1,3 @@
+import type { OpenSettings } from './systemSettings';
+
+export const openSystemSettings: OpenSettings = null;

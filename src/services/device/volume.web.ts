@@ -1,0 +1,3 @@
+import type { AlarmVolume } from './volume';
+
+export const alarmVolume: AlarmVolume = { read: async () => null, set: async () => {} };
