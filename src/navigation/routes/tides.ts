@@ -1,3 +1,12 @@
+import { TidesScreen } from '../../screens/TidesScreen';
 import type { Routes } from '../route';
 
-export const tidesRoutes = {} satisfies Routes;
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList {
+      Tides: undefined;
+    }
+  }
+}
+
+export const tidesRoutes = { Tides: TidesScreen } satisfies Routes;
