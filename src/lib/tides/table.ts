@@ -13,9 +13,9 @@ export type TableRow = Turn & {
 export type TideTable = { rows: TableRow[]; curve: Level[] };
 
 /** The water stands while it is within this share of the range from its turn. */
-const STAND_DEPTH = 0.04;
-/** A plain sine spends 13% of its period there. */
-const STAND_SHARE_OF_PERIOD = 0.17;
+const STAND_DEPTH = 0.06;
+/** A plain sine spends 16% of its period there. */
+const STAND_SHARE_OF_PERIOD = 0.21;
 const LEAST_RANGE_FOR_STAND_M = 0.5;
 
 function standAt({ start, heightsM, turns }: Stretch, i: number): Span | null {

@@ -1,0 +1,18 @@
+import { screen, tap, type } from './app';
+import { phone } from './phone';
+
+export const BREST = 'ticon/brest-3-fra-refmar';
+
+export async function openTides() {
+  await tap(/Next tides/);
+}
+
+export async function choosePort(typed, name) {
+  await type('Port or country', typed);
+  await tap(name);
+}
+
+/** The table's rows, as a screen reader says them. */
+export const tableRows = () => screen.queryAllByLabelText(/^(High|Low) water \d/).map((row) => row.props['aria-label']);
+
+export const storedPortCount = () => phone.databases.get('boat-captain.db').exec('SELECT count(*) FROM ports')[0].values[0][0];
