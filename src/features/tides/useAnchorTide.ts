@@ -44,7 +44,8 @@ export function useAnchorTide(
   tackle: Tackle | null,
   soundedAt: number | null,
 ): AnchorTide | null {
-  const { port, failure } = useNearPort(soundedAt === null ? null : at);
+  // Found before there is a sounding, so that a flag is ready by the time the skipper arms.
+  const { port, failure } = useNearPort(at);
   const now = useNow(MINUTE_MS);
   const zone = useShownZone(port);
   const unit = useUnits().length;
@@ -55,9 +56,10 @@ export function useAnchorTide(
     [port, soundedAt],
   );
 
+  if (!at || !tackle || soundedAt === null) return null;
   // Silence would read as "no port near".
   if (failure) return { source: t('tides.cannotLoad'), lines: [{ text: failure, flagged: false }] };
-  if (!at || !tackle || !port || !outlook || !then) return null;
+  if (!port || !outlook || !then) return null;
   const distance = writeMiles(metresBetween(at, port));
   return {
     source: t('tides.anchor.source', { port: port.name, distance, zone: writeZone(zone) }),
