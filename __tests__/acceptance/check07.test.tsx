@@ -17,6 +17,6 @@ test('a lifejacket that expired yesterday shows red, and the overdue count rises
   await tap('Offshore', 'radio');
   expect(screen.getByText('Expired 11 Jun 2027')).toBeTruthy();
   await tap('Back');
-  await tap(/^1 overdue/);
+  await tap(/1 overdue/);
   expect(screen.getByRole('button', { name: /^Lifejackets.*Expired/ })).toBeTruthy();
 });

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
 import { BoatFields } from '../features/boat/BoatFields';
 import { useBoatForm } from '../features/boat/useBoatForm';
 import { t } from '../i18n';
@@ -12,11 +13,16 @@ import { toast } from '../ui/toast';
 export function BoatProfileScreen() {
   const navigation = useNavigation();
   const form = useBoatForm();
-  useLeaveGuard(form);
+  const [saved, setSaved] = useState(false);
+  useLeaveGuard({ dirty: form.dirty, saving: saved });
+  // In an effect, so that the guard has stood down first.
+  useEffect(() => {
+    if (saved) navigation.goBack();
+  }, [saved, navigation]);
   const save = form.submit(async (boat) => {
     await saveBoat(boat);
     toast(t('common.saved'));
-    navigation.goBack();
+    setSaved(true);
   });
   // The page is long, so a marked field may be out of sight.
   const marked = Object.keys(form.values).some((name) => form.field(name as keyof typeof form.values).error);

@@ -38,7 +38,9 @@ export function ReceiptsField({ value, onChange }: Props) {
   );
   return (
     <Stack gap="sm">
-      <Text kind="label">{t('maintenance.receipt.heading')}</Text>
+      <Text kind="chip" ink="quiet">
+        {t('maintenance.receipt.heading')}
+      </Text>
       {value.map((receipt) => (
         <Inline key={receipt.uri}>
           <ReceiptName {...receipt} />

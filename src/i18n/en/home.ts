@@ -10,6 +10,7 @@ export const home = {
   },
   overdue: {
     title: 'Overdue',
+    row: 'Gear and maintenance',
     count: '{{count}} overdue',
     gear: { one: '1 expired item', other: '{{count}} expired items' },
     tasks: { one: '1 task due', other: '{{count}} tasks due' },

@@ -73,7 +73,7 @@ export function DateField({ value, onChange, monthEnds, label, hint, error, grow
         />
         <Stack gap="xs">
           {/* As high as the field's label, at any text size. */}
-          <Text kind="label" aria-hidden>
+          <Text kind="chip" aria-hidden>
             {'\u00a0'}
           </Text>
           <IconButton
