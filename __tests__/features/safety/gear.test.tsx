@@ -22,9 +22,9 @@ test('ticks, dates and items of the skipper’s own are kept across zones and a 
   await launch();
   expect(seen('1 expired item · 1 item expires within 30 days')).toBeTruthy();
   await tap('Safety gear');
-  expect(
-    screen.getByRole('button', { name: /^Red hand flares.*Quantity 4.*Expires soon: 30 Jun 2027/ }),
-  ).toBeTruthy();
+  expect(screen.getByRole('button', { name: 'Red hand flares' })).toHaveTextContent(
+    /Quantity 4.*Expires soon: 30 Jun 2027/,
+  );
   await tap('Basic', 'radio');
   expect(seen('1 item from a further zone has expired.')).toBeTruthy();
   await tap('Offshore', 'radio');

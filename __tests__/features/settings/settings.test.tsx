@@ -48,7 +48,7 @@ test('the profile is checked, tidied, and unchanged by a visit in feet', async (
   await tap('Save');
   expect(storedBoat()).toEqual(saved);
 
-  await tap(/^Storm threshold.*0.09 inHg/);
+  await tap('A fall of 0.09 inHg in 3 h');
   await saveForm({ 'Fall in 3 h (inHg)': '0' });
   expect(seen('Must be 0.03 inHg or more.')).toBeTruthy();
   await saveForm({ 'Fall in 3 h (inHg)': '0,15' });
