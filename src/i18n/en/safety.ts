@@ -53,7 +53,7 @@ export const safety = {
       label: 'Lifebuoy',
       note: 'Horseshoe or ring, 142 N, with a light and the boat’s name and registration',
     },
-    handFlares: { label: 'Red hand flares', note: 'Three' },
+    handFlares: { label: 'Red hand flares', note: 'At least three' },
     compass: { label: 'Steering compass', note: 'Magnetic, fixed, and can be lit. A phone does not count' },
     charts: {
       label: 'Official charts',

@@ -49,7 +49,7 @@ export const settings = {
       },
       coast: {
         name: 'Overview coastline',
-        text: '© OpenStreetMap contributors, under the Open Database Licence (ODbL), by way of geo-maps. Not for navigation.',
+        text: '© OpenStreetMap contributors (openstreetmap.org/copyright), under the Open Database Licence (ODbL), by way of geo-maps. Not for navigation.',
       },
       depths: {
         name: 'Overview depths',
