@@ -51,7 +51,7 @@ export function lastDone(
 }
 
 /** `neverDone` counts as due. The last four name what is missing before anyone can say that it is not due. */
-export type Standing = 'due' | 'neverDone' | 'inHand' | 'noDate' | 'noHours' | 'noMeter' | 'meterBehind';
+type Standing = 'due' | 'neverDone' | 'inHand' | 'noDate' | 'noHours' | 'noMeter' | 'meterBehind';
 export type Outlook = { standing: Standing; dueOn: Day | null; dueHours: number | null };
 
 /** Due at its day or at its hour, whichever comes first. */
