@@ -1,5 +1,6 @@
 const { readdirSync } = require('node:fs');
 const { parse } = require('node:path');
+const { transform: expoTransform } = require('jest-expo/jest-preset');
 
 // Each file here stands in for the native package of the same name.
 const STAND_INS = '__tests__/support/native';
@@ -24,6 +25,7 @@ const TRANSFORMED = [
   'i18n-js',
   'make-plural',
 ];
+const SOURCE = '\\.[jt]sx?$';
 const BABEL = ['babel-jest', { presets: ['babel-preset-expo'] }];
 const shared = {
   transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED.join('|')})`],
@@ -48,7 +50,14 @@ module.exports = {
       testMatch: ['<rootDir>/__tests__/**/*.test.{ts,tsx}'],
       testPathIgnorePatterns: ['<rootDir>/__tests__/(lib|scripts)/'],
       moduleNameMapper: standIns,
-      transform: { '\\.mjs$': BABEL, '\\.wav$': '<rootDir>/__tests__/support/soundTransform.js' },
+      transform: {
+        [SOURCE]: [
+          'babel-jest',
+          { ...expoTransform[SOURCE][1], plugins: ['@babel/plugin-transform-dynamic-import'] },
+        ],
+        '\\.mjs$': BABEL,
+        '\\.wav$': '<rootDir>/__tests__/support/soundTransform.js',
+      },
       setupFiles: ['react-native-gesture-handler/jestSetup'],
       setupFilesAfterEnv: ['<rootDir>/__tests__/support/setUp.ts'],
     },

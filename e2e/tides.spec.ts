@@ -2,7 +2,9 @@ import { expect, test } from './support/app';
 
 const BREST = 'ticon/brest-3-fra-refmar';
 const rowsOf = (page) =>
-  page.getByRole('group', { name: /^(High|Low) water/ }).evaluateAll((rows) => rows.map((row) => row.ariaLabel));
+  page
+    .getByRole('group', { name: /^(High|Low) water/ })
+    .evaluateAll((rows) => rows.map((row) => row.ariaLabel));
 const minutesOf = (row) => {
   const [, hours, minutes] = /(\d\d):(\d\d)/.exec(row);
   return 60 * hours + Number(minutes);
@@ -11,7 +13,10 @@ const openTides = (page) => page.getByRole('button', { name: /Next tides/ }).cli
 
 test.use({ timezoneId: 'America/New_York' });
 
-test('check 6: UTC shifts the table by the zone offset; the ports load only when needed, and once', async ({ app, page }) => {
+test('check 6: UTC shifts the table by the zone offset; the ports load only when needed, and once', async ({
+  app,
+  page,
+}) => {
   const loads = [];
   page.on('request', (request) => /\/ports-\w+\.js/.test(request.url()) && loads.push(request.url()));
   await app.open();
@@ -36,7 +41,10 @@ test('check 6: UTC shifts the table by the zone offset; the ports load only when
   expect(loads).toHaveLength(1);
 });
 
-test('Brest on the day the clocks go forward, from New York: 23 hours to drag along', async ({ app, page }) => {
+test('Brest on the day the clocks go forward, from New York: 23 hours to drag along', async ({
+  app,
+  page,
+}) => {
   await app.open({ settings: { favouritePortId: BREST }, time: '2027-03-28T10:00:00Z' });
   await openTides(page);
   await app.sees('this day has 23 hours');

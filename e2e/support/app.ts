@@ -65,6 +65,12 @@ export const test = base.extend({
   async app({ page, context, url }, use) {
     const faults = [];
     page.on('pageerror', (error) => faults.push(error.stack));
+    // React reports here what an error boundary has caught.
+    page.on(
+      'console',
+      (message) =>
+        message.type() === 'error' && /^\w*Error\b/.test(message.text()) && faults.push(message.text()),
+    );
     context.on(
       'request',
       (request) => /^https?:\/\/(?!127\.0\.0\.1[:/])/.test(request.url()) && faults.push(request.url()),

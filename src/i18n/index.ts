@@ -15,5 +15,11 @@ const catalogue = new I18n(
   { locale: getLocales()[0].languageTag, defaultLocale: 'en', enableFallback: true },
 );
 
-export const t = (phrase: Phrase, values?: Record<string, string | number>): string =>
-  catalogue.t(phrase, values);
+// Values are filled in below, in one pass: i18n-js would take one named "scope" for an option, and would look for
+// placeholders inside a skipper's own text.
+catalogue.interpolate = (_, text) => text;
+
+export const t = (phrase: Phrase, values: Record<string, string | number> = {}): string =>
+  catalogue
+    .t(phrase, { count: values.count as number | undefined })
+    .replace(/{{(\w+)}}/g, (_, name: string) => String(values[name]));

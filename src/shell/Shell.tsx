@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AlarmLayer } from '../features/alarms/AlarmLayer';
 import { MobButton } from '../features/mob/MobButton';
 import { MobLayer } from '../features/mob/MobLayer';
+import { WatchNews } from '../features/readiness/WatchNews';
 import { t } from '../i18n';
 import { Tabs } from '../navigation/Tabs';
 import { reconcile, startUp } from '../services/startUp';
@@ -36,6 +37,7 @@ function Screens() {
       )}
     >
       <Tabs />
+      <WatchNews />
       <PortalHost name="root" />
     </Bulkhead>
   );

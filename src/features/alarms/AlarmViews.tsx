@@ -66,7 +66,7 @@ function Troubles({ others }: Pick<Props, 'others'>) {
 }
 
 export function PlainAlarm({ alarm, others }: Props) {
-  const { goToAnchor } = useWatchExits();
+  const { goToAnchor, raise } = useWatchExits();
   const finishAnchoring = () => {
     goToAnchor();
     return answerAlarm('unarmed');
@@ -82,6 +82,9 @@ export function PlainAlarm({ alarm, others }: Props) {
       </Scroll>
       <View style={[pageColumn, { gap: SPACE.sm }]}>
         <AnswerButton kind={alarm.kind} />
+        {WITH_EVIDENCE.includes(alarm.kind) && (
+          <Button look="outlined" label={t('anchor.alarm.end')} onPress={raise} />
+        )}
         {alarm.kind === 'unarmed' && (
           <Button look="outlined" label={t('anchor.alarm.startNow')} onPress={finishAnchoring} />
         )}

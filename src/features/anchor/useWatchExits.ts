@@ -21,9 +21,9 @@ export function useWatchExits() {
     goToAnchor,
     async raise() {
       const { session } = anchorState.getState();
-      if (!session || !(session.practice || (await asked('raise')))) return;
+      if (!(session?.practice || (await asked('raise')))) return;
       await raiseAnchor();
-      if (!session.practice)
+      if (session && !session.practice)
         navigation.navigate('AnchorTab', { screen: 'Anchorage', params: { id: session.id }, initial: false });
     },
     async reAnchor() {

@@ -41,5 +41,5 @@ export async function cancelMark() {
   const { session, watch } = anchorState.getState();
   if (!session || watch) return;
   await raiseAnchor();
-  if (!session.practice) await deleteSession(session.id);
+  if (!session.practice && session.armedAt === null) await deleteSession(session.id);
 }

@@ -5,6 +5,7 @@ import { t } from '../../../i18n';
 import { anchorOf, markAt, USUAL_MARGIN_M, type Tackle } from '../../../lib/anchor/ground';
 import { isFresh } from '../../../lib/fix/fix';
 import { metresBetween, type LatLon } from '../../../lib/geo/sphere';
+import { askForTheNight } from '../../../services/anchor/askForTheNight';
 import { armWatch, markAnchor } from '../../../services/anchor/commands';
 import { anchorState } from '../../../services/anchor/state';
 import { useAnchor } from '../../../store/anchor';
@@ -80,7 +81,10 @@ export function useSetup(onArmed: (sessionId: string) => void) {
       if (!(await questionPlan(plan, fix, tide))) return;
       await armWatch(plan);
       const armed = anchorState.getState().session;
-      if (armed && !armed.practice) onArmed(armed.id);
+      if (!armed || armed.practice) return;
+      onArmed(armed.id);
+      // Only now, so that a prompt left unanswered never leaves her unwatched.
+      void askForTheNight();
     })();
 
   /** The drop is marked first, whatever is wrong with the numbers: that moment does not come again. */

@@ -9,6 +9,7 @@ import { useUnits } from '../../../store/settings';
 import { Chip } from '../../../ui/Chip';
 import { StormBanner } from '../../barometer/StormBanner';
 import { ReadinessWarnings } from '../../readiness/ReadinessWarnings';
+import type { AnchorTide } from '../../tides/useAnchorTide';
 import { ignoreJumps, useJumpOffer } from '../jumpOffer';
 import { useWatchStatus } from '../useWatchStatus';
 import { applyPlan } from './applyPlan';
@@ -51,7 +52,13 @@ function LastFixChip() {
   ) : null;
 }
 
-export function WatchChips({ session }: { session: AnchorSession }) {
+/** The tide's lines may be scrolled out of view on a small phone, and a grounding must not be. */
+function TideChip({ tide }: { tide: AnchorTide | null }) {
+  const flagged = tide?.lines.findLast((line) => line.flagged);
+  return flagged ? <Chip tone="caution" label={flagged.text} /> : null;
+}
+
+export function WatchChips({ session, tide }: { session: AnchorSession; tide: AnchorTide | null }) {
   const jumpOffered = useJumpOffer(session.id);
   return (
     <>
@@ -62,6 +69,7 @@ export function WatchChips({ session }: { session: AnchorSession }) {
       )}
       <LastFixChip />
       <StormBanner compact />
+      <TideChip tide={tide} />
       <GapChip />
       {jumpOffered ? (
         <Chip label={t('anchor.alarm.jumpOffer')} onPress={ignoreJumps} />

@@ -63,7 +63,7 @@ export function WatchView({ session, opened, open }: Props) {
   const chart = (
     <SeaChart scene={scrub.scene ? layered(scene, scrub.scene) : scene} framing={{ key: session.id, points }}>
       {scrub.reading && <Chip tone="caution" icon="history" label={scrub.reading} onPress={scrub.clear} />}
-      <WatchChips session={session} />
+      <WatchChips session={session} tide={tide} />
     </SeaChart>
   );
   const actions = (
@@ -82,7 +82,7 @@ export function WatchView({ session, opened, open }: Props) {
 
   return (
     <Page bare tools={tools}>
-      <ChartFrame chart={chart} actions={actions}>
+      <ChartFrame chart={chart} chartShare={session.practice ? '44%' : '54%'} actions={actions}>
         {session.practice ? <PracticeControls /> : <LocationNotice />}
         <Instruments radiusM={session.radiusM} />
         {roomy && (
