@@ -61,3 +61,13 @@ test('practice rings the foghorn when the boat drags', async ({ app, page }) => 
   await expect.poll(app.sounding).toBe('foghorn');
   await app.sees('Anchor dragging');
 });
+
+test('a field stays in view when the keyboard takes its room', async ({ app, page }) => {
+  await page.setViewportSize({ width: 360, height: 640 });
+  await app.open();
+  await app.tab('Anchor');
+  const field = page.getByRole('textbox', { name: 'Bow height (m)' });
+  await field.click();
+  await page.setViewportSize({ width: 360, height: 380 });
+  await expect(field).toBeInViewport({ ratio: 1 });
+});

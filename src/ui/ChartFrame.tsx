@@ -1,7 +1,11 @@
-import type { PropsWithChildren, ReactNode } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { SPACE } from '../theme/sizes';
+import { useState, type PropsWithChildren, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { SPACE, TOUCH_DP } from '../theme/sizes';
 import { usePalette } from '../theme/theme';
+import { FormScroll } from './FormScroll';
+
+/** With less height than this the keyboard is up, and the fields need the room more than the chart. */
+const CRAMPED_DP = 360;
 
 type Props = PropsWithChildren<{
   chart: ReactNode;
@@ -15,14 +19,16 @@ type Props = PropsWithChildren<{
 export function ChartFrame({ chart, actions, chartShare = '45%', children }: Props) {
   const { width, height } = useWindowDimensions();
   const { divider } = usePalette();
+  const [cramped, setCramped] = useState(false);
   const beside = width > height;
   return (
-    <View style={[styles.fill, beside && styles.row]}>
-      <View style={[styles.fill, !beside && { minHeight: chartShare }]}>{chart}</View>
+    <View
+      style={[styles.fill, beside && styles.row]}
+      onLayout={({ nativeEvent }) => setCramped(nativeEvent.layout.height < CRAMPED_DP)}
+    >
+      <View style={[styles.fill, !beside && { minHeight: cramped ? TOUCH_DP : chartShare }]}>{chart}</View>
       <View style={[beside ? styles.panel : styles.dock, { borderColor: divider }]}>
-        <ScrollView contentContainerStyle={styles.inside} keyboardShouldPersistTaps="handled">
-          {children}
-        </ScrollView>
+        <FormScroll inside={styles.inside}>{children}</FormScroll>
         {!!actions && <View style={[styles.inside, styles.actions]}>{actions}</View>}
       </View>
     </View>

@@ -20,7 +20,11 @@ export function Choice<Option>({ label, hideLabel, options, nameOf, value, onCha
   const { accent, outline, panel } = usePalette();
   return (
     <Stack gap="sm">
-      {!hideLabel && <Text kind="label">{label}</Text>}
+      {!hideLabel && (
+        <Text kind="chip" ink="quiet">
+          {label}
+        </Text>
+      )}
       <Inline wrap role="radiogroup" aria-label={label}>
         {options.map((option) => {
           const chosen = option === value;

@@ -1,8 +1,9 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { COLUMN_DP, SPACE } from '../theme/sizes';
 import { usePalette } from '../theme/theme';
 import { Hairline } from './Card';
+import { FormScroll } from './FormScroll';
 import { Header } from './Header';
 
 /** The reading column, for the `contentContainerStyle` of a page's own list. */
@@ -18,11 +19,7 @@ export const { pageColumn } = StyleSheet.create({
 });
 
 export function Scroll({ children }: PropsWithChildren) {
-  return (
-    <ScrollView contentContainerStyle={pageColumn} keyboardShouldPersistTaps="handled">
-      {children}
-    </ScrollView>
-  );
+  return <FormScroll inside={pageColumn}>{children}</FormScroll>;
 }
 
 type Props = PropsWithChildren<{

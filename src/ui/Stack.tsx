@@ -1,7 +1,8 @@
-import { View, type ViewProps } from 'react-native';
+import type { ComponentPropsWithRef } from 'react';
+import { View } from 'react-native';
 import { SPACE } from '../theme/sizes';
 
-type Props = ViewProps & { gap?: keyof typeof SPACE; grow?: boolean };
+type Props = ComponentPropsWithRef<typeof View> & { gap?: keyof typeof SPACE; grow?: boolean };
 
 /** Children one under another. */
 export function Stack({ gap = 'md', grow, style, ...rest }: Props) {

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { metresBetween, pointAt } from '../../../src/lib/geo/sphere';
 import { crumbAt, runsOf } from '../../../src/lib/trail/runs';
-import { crumbsOf, extendTrail, NO_TRAIL } from '../../../src/lib/trail/trail';
+import { crumbsOf, cutBackTo, extendTrail, NO_TRAIL } from '../../../src/lib/trail/trail';
 
 const ANCHOR = { lat: 47.5, lon: -2.9 };
 const START = Date.UTC(2027, 5, 12);
@@ -48,6 +48,12 @@ test('a fix at 30 m accuracy is a crumb, a weaker one only a mark, and a repeat 
   const trail = trailOf([fixAt(0, 30, 30), fixAt(5, 30, 30.1)]);
   expect([crumbsOf(trail.bands).length, trail.weak.length]).toEqual([1, 1]);
   expect(extendTrail(trail, [fixAt(5)], () => ANCHOR)).toBe(trail);
+});
+
+test('the trail goes on when the clock is put back', () => {
+  const earlier = fixAt(12, 35);
+  const trail = oneByOne([earlier], cutBackTo(trailOf(every5s(10)), earlier.t));
+  expect(crumbsOf(trail.bands).map((crumb) => (crumb.t - START) / 1000)).toEqual([0, 5, 10, 12]);
 });
 
 test('whatever the outages, the furthest fix is kept and no line crosses one', () =>

@@ -80,5 +80,15 @@ export function extendTrail(trail: Trail, fixes: readonly Fix[], anchorAt: (t: n
   };
 }
 
+/** After the clock is put back, what is stamped later than `t` would keep every new fix off the trail. */
+export const cutBackTo = (trail: Trail, t: number): Trail =>
+  t >= trail.lastT
+    ? trail
+    : {
+        bands: trail.bands.map((band) => band.filter((crumb) => crumb.t < t)),
+        weak: trail.weak.filter((fix) => fix.t < t),
+        lastT: t - 1,
+      };
+
 /** Oldest first. */
 export const crumbsOf = (bands: Trail['bands']) => [...bands].reverse().flat();

@@ -3,7 +3,7 @@ import { groundAt } from '../../lib/anchor/account';
 import { anchorOf } from '../../lib/anchor/ground';
 import type { AnchorEvent, AnchorSession } from '../../lib/anchor/session';
 import type { Fix } from '../../lib/fix/fix';
-import { extendTrail, NO_TRAIL, type Trail } from '../../lib/trail/trail';
+import { cutBackTo, extendTrail, NO_TRAIL, type Trail } from '../../lib/trail/trail';
 import { HOUR_MS } from '../../lib/units/time';
 import { readEvents, readSession, readThinnedTrail, writeThinnedTrail } from '../db/anchor';
 import { eachPageOfPoints } from '../db/points';
@@ -72,7 +72,7 @@ function follow({ session, events, fix }: AnchorState, before: AnchorState) {
     }));
   } else if (session && fix && fix !== before.fix) {
     arrivals?.push(fix);
-    trailState.setState(({ trail }) => ({ trail: extend(trail, [fix], session, events) }));
+    trailState.setState(({ trail }) => ({ trail: extend(cutBackTo(trail, fix.t), [fix], session, events) }));
   }
 }
 

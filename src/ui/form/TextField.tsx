@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { use, useRef, useState } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { FONT } from '../../theme/fonts';
 import { CORNER, SPACE, TOUCH_DP } from '../../theme/sizes';
@@ -6,6 +6,7 @@ import { usePalette, useThemeName } from '../../theme/theme';
 import { Icon } from '../Icon';
 import { Inline, Stack } from '../Stack';
 import { Text } from '../Text';
+import { FocusedField, type Field } from './focusedField';
 
 export type FieldWords = { label: string; hint?: string; error?: string; grow?: boolean };
 
@@ -18,9 +19,15 @@ type Props = FieldWords &
 export function TextField({ label, hint, error, grow, onChange, ...input }: Props) {
   const palette = usePalette();
   const [focused, setFocused] = useState(false);
+  const fieldRef = useRef<Field>(null);
+  const focusedRef = use(FocusedField);
+  function focus(on: boolean) {
+    setFocused(on);
+    if (focusedRef) focusedRef.current = on ? fieldRef.current : null;
+  }
   const edge = palette[error ? 'danger' : focused ? 'accent' : 'outline'];
   return (
-    <Stack gap="xs" grow={grow}>
+    <Stack ref={fieldRef} collapsable={false} gap="xs" grow={grow}>
       {/* Not in capitals: to a sailor "M" is miles. */}
       <Text kind="chip" ink="quiet" aria-hidden>
         {label}
@@ -29,8 +36,8 @@ export function TextField({ label, hint, error, grow, onChange, ...input }: Prop
         aria-label={label}
         accessibilityHint={error ?? hint}
         onChangeText={onChange}
-        onFocus={() => setFocused(true)}
-        onBlur={() => setFocused(false)}
+        onFocus={() => focus(true)}
+        onBlur={() => focus(false)}
         keyboardAppearance={useThemeName() === 'light' ? 'light' : 'dark'}
         placeholderTextColor={palette.quiet}
         cursorColor={palette.accent}
