@@ -64,7 +64,10 @@ export async function launch() {
   showDueNotifications();
   phone.appState = 'active';
   startHeadless();
+  // As it loads, Testing Library would install fake timers afresh, on the real date.
+  process.env.RNTL_SKIP_AUTO_DETECT_FAKE_TIMERS = '1';
   running.library = require('@testing-library/react-native/pure');
+  delete process.env.RNTL_SKIP_AUTO_DETECT_FAKE_TIMERS;
   globalThis.IS_REACT_ACT_ENVIRONMENT = true;
   const App = require('../../App').default;
   running.library.render(<App />);
@@ -161,6 +164,37 @@ export const giveLocations = (locations) =>
 
 /** The phone takes a fix; see `locationOf`. */
 export const giveFix = (where) => giveLocations([locationOf(where)]);
+
+/** Sets the phone's clock. Android's alarms go by that clock; those of iOS keep their distance. */
+export function moveClock(seconds) {
+  showDueNotifications();
+  jest.setSystemTime(Date.now() + seconds * 1000);
+  for (const request of phone.notifications.pending.values()) {
+    if (phone.os === 'ios') request.dueT += seconds * 1000;
+    else request.dueT = Math.max(request.dueT, Date.now());
+  }
+}
+
+/** The task stays registered but is not started, and Android drops the dates that passed while it was off. */
+export function reboot(offS = 0) {
+  killApp();
+  showDueNotifications();
+  jest.setSystemTime(Date.now() + offS * 1000);
+  if (phone.location.task) phone.location.task.stalled = true;
+  const { pending, tray } = phone.notifications;
+  tray.clear();
+  for (const request of pending.values()) {
+    if (request.trigger.repeats)
+      while (request.dueT <= Date.now()) request.dueT += request.trigger.seconds * 1000;
+    else if (request.dueT <= Date.now()) pending.delete(request.identifier);
+  }
+}
+
+/** Android cancels the app's alarms, yet the library goes on listing them. */
+export function forceStop() {
+  reboot();
+  phone.notifications.pending.forEach((request) => (request.dueT = Infinity));
+}
 
 /** Five seconds pass, then a fix comes. */
 export async function nextFix(where) {

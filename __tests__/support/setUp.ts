@@ -13,7 +13,7 @@ beforeEach(() => {
   resetPhone();
   jest.useFakeTimers({
     now: Date.UTC(2027, 5, 12, 18),
-    doNotFake: ['nextTick', 'queueMicrotask', 'performance'],
+    doNotFake: ['nextTick', 'queueMicrotask'],
   });
   freezeTimersInBackground();
 });

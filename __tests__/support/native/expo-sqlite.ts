@@ -1,8 +1,7 @@
-import initSqlJs from 'sql.js';
 import { nativeCalls, phone } from '../phone';
 
 /** Loading the WebAssembly takes real time, which fake timers would not wait for. */
-export const loadSqlite = async () => (globalThis.sqlJs ??= await initSqlJs());
+export const loadSqlite = async () => (globalThis.sqlJs ??= await require('sql.js')());
 
 const native = nativeCalls();
 
