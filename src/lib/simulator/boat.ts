@@ -1,7 +1,7 @@
 import { lengthOf, minus, noLongerThan, plus, scaled, toward } from '../geo/plane';
 import { bearingOfOffset, wrapSigned, type Offset } from '../geo/sphere';
 import { STEP_S, type Dice } from './dice';
-import { rodeUnderLoad, type Rode } from './rode';
+import { GALE_MS, rodeUnderLoad, type Rode } from './rode';
 import type { Weather } from './weather';
 
 /** Newtons for each square metre of length squared, in a wind or a stream of 1 m/s. */
@@ -29,7 +29,8 @@ function strainOf(hull: Hull, { windMs, windTowardDeg, stream, riseM }: Weather)
   const wind = toward(windTowardDeg, WIND_DRAG * hull.windage * windMs ** 2);
   const load = scaled(plus(wind, scaled(stream, STREAM_DRAG * lengthOf(stream))), hull.lengthM ** 2);
   const heightM = Math.max(3, hull.heightM + riseM);
-  return { pullDeg: bearingOfOffset(load), ...rodeUnderLoad(hull.rode, lengthOf(load), heightM) };
+  const galeLoadN = WIND_DRAG * hull.windage * (GALE_MS * hull.lengthM) ** 2;
+  return { pullDeg: bearingOfOffset(load), ...rodeUnderLoad(hull.rode, lengthOf(load), galeLoadN, heightM) };
 }
 
 /** A boat lying back on an anchor at the origin. */

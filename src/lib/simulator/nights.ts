@@ -6,7 +6,7 @@ import { offsetBy, offsetFrom, type LatLon, type Offset } from '../geo/sphere';
 import { createBoat, type Berth, type Hull } from './boat';
 import { createDice, STEP_S, type Dice } from './dice';
 import { createReceiver, type Receiver } from './receiver';
-import { CHAIN, ROPE } from './rode';
+import { CHAIN, NYLON } from './rode';
 import { createWeather } from './weather';
 
 const TEN_HOURS_S = 36_000;
@@ -22,6 +22,8 @@ export const VARIATIONS = [
   'mooring',
   'ramping-gps',
   'phone-carried',
+  'noisy-speed',
+  'speed-from-positions',
   'no-speed',
   'every-30-s',
 ] as const;
@@ -47,7 +49,7 @@ function rollHull(dice: Dice, variation: Variation, tackle: Tackle): Hull {
     sheerDeg: dice.between(4, 22) * (variation === 'rope' ? 1.5 : 1),
     sheerPeriodS: dice.between(70, 240),
     rode: {
-      ...(variation === 'rope' ? ROPE : CHAIN),
+      ...(variation === 'rope' ? NYLON : CHAIN),
       // A catamaran's bridle adds to the rode, and nobody counts it.
       lengthM: tackle.rodeM * dice.between(0.95, 1.05) + (variation === 'catamaran' ? tackle.lengthM / 3 : 0),
     },
@@ -64,6 +66,8 @@ function rollReceiver(dice: Dice, variation: Variation): Receiver {
     jumpsPerHour: dice.across(0.05, 1.5),
     jumpRampS: variation === 'ramping-gps' ? dice.between(10, 30) : 0,
     weakSpellsPerHour: 0.3,
+    speedNoiseMs: variation === 'noisy-speed' ? 0.25 : 0.06,
+    hasDoppler: variation !== 'speed-from-positions',
   };
 }
 

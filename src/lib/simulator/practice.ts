@@ -36,6 +36,8 @@ const GOOD_RECEIVER: Receiver = {
   jumpsPerHour: 0,
   jumpRampS: 0,
   weakSpellsPerHour: 0,
+  speedNoiseMs: 0.03,
+  hasDoppler: true,
 };
 
 /** Enough to keep the chain straight, so that the trail is a clean arc. */
