@@ -42,14 +42,15 @@ test('dragging along the strip moves a ghost boat to where she was', async ({ ap
   await app.open();
   await dropAnchor(app);
   for (let i = 0; i < 6; i++) await app.nextFix({ metres: 20 });
-  const then = await placeOf(page, 'marker-boat');
   for (let i = 1; i <= 14; i++)
     await app.nextFix({ from: pointAt(ANCHORAGE, 0, 20), metres: 2 * i, bearing: 120 });
+  await app.sees(/^HW /);
+  const circle = await placeOf(page, 'circle-radius');
   const strip = await page.getByRole('slider').boundingBox();
   const y = strip.y + strip.height / 2;
   await (await fingersOn(page)).drag({ x: strip.x + strip.width - 10, y }, { x: strip.x + 50, y });
-  await app.sees(/^20:00 · 20 m · 180°$/);
-  await expectAt(page, 'marker-ghost', then);
+  await expect(page.getByRole('slider')).toHaveAttribute('aria-valuetext', '20:00, 20 m, 180°');
+  await expectAt(page, 'marker-ghost', { x: circle.x, y: circle.y - (20 / 39.4) * (circle.width / 2) });
 });
 
 test('practice rings the foghorn when the boat drags', async ({ app, page }) => {
@@ -57,7 +58,7 @@ test('practice rings the foghorn when the boat drags', async ({ app, page }) => 
   await startPractice(app);
   await expect(page.getByTestId('line-trail-1-0')).toBeAttached();
   await app.tap('Drag');
-  await page.clock.fastForward(90_000);
+  await app.wind(90_000);
   await expect.poll(app.sounding).toBe('foghorn');
   await app.sees('Anchor dragging');
 });

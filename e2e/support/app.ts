@@ -5,6 +5,28 @@ import { pointAt } from '../../src/lib/geo/sphere';
 export { expect };
 export const ANCHORAGE = { lat: 47.5, lon: -2.9 };
 
+/** Runs in the page. Winding the clock past a database call in flight would look to the app like a hung disk. */
+function trackDatabaseCalls() {
+  let inFlight = 0;
+  window.Worker = class extends Worker {
+    constructor(...given) {
+      super(...given);
+      this.addEventListener('message', () => (inFlight -= 1));
+    }
+    postMessage(...message) {
+      inFlight += 1;
+      super.postMessage(...message);
+    }
+  };
+  window.databaseIdle = async () => {
+    const { port1, port2 } = new MessageChannel();
+    do {
+      port2.postMessage(null);
+      await new Promise((done) => (port1.onmessage = done));
+    } while (inFlight > 0);
+  };
+}
+
 function appOn(page, gps, url) {
   const app = {
     /** Opens the app with these settings, on a clock that the test can wind on. */
@@ -14,10 +36,17 @@ function appOn(page, gps, url) {
         for (const [name, value] of Object.entries(stored))
           localStorage[`settings.${name}`] ??= JSON.stringify(value);
       }, settings);
+      await page.addInitScript(trackDatabaseCalls);
       await page.goto(url);
       await expect(page.getByRole('tablist')).toBeVisible();
     },
+    /** Winds the clock on, in milliseconds or as 'mm:ss'. */
+    async wind(span) {
+      await page.evaluate(() => window.databaseIdle());
+      await page.clock.fastForward(span);
+    },
     async restart() {
+      await page.evaluate(() => window.databaseIdle());
       await page.reload();
       await expect(page.getByRole('tablist')).toBeVisible();
     },
@@ -39,7 +68,7 @@ function appOn(page, gps, url) {
     /** Moves the boat, winds the clock on 5 s, and waits until the browser has answered the app. */
     async nextFix(where) {
       await app.moveTo(where);
-      await page.clock.fastForward(5000);
+      await app.wind(5000);
       await page.evaluate(() => new Promise((done) => navigator.geolocation.getCurrentPosition(done, done)));
     },
     /** The name of the sound that is looping, or null. */

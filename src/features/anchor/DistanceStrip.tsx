@@ -64,6 +64,8 @@ export function DistanceStrip({ session, events, trail, window, untilT, heightDp
         ? { x: event.t, ink: 'quiet', dashed: true }
         : { x: event.t, ink: event.kind === 'creep' ? 'caution' : 'danger' },
     );
+  const { moment } = scrub;
+  const reading = moment ? [moment.time, moment.distance, moment.bearing].join(', ') : '';
   const writeTime = toT - fromT > DAY_MS ? writeDay : writeClock;
 
   return (
@@ -76,7 +78,7 @@ export function DistanceStrip({ session, events, trail, window, untilT, heightDp
       yTicks={[{ at: radiusM, label: writeLength(radiusM, unit) }]}
       curves={[limit, ...bands.map((band) => band.curve)]}
       marks={marks}
-      scrub={{ at: scrub.t, reading: scrub.reading ?? '', onScrub: scrub.moveTo }}
+      scrub={{ at: scrub.t, reading, onScrub: scrub.moveTo }}
     />
   );
 }

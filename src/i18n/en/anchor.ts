@@ -96,8 +96,10 @@ export const anchor = {
     showing: 'Trail: {{window}}',
     label: 'Trail',
     strip: 'Distance from the anchor against time',
-    reading: '{{time}} · {{distance}} · {{bearing}}',
-    nothingAt: '{{time}} · no position',
+    time: 'Time',
+    past: 'not live',
+    then: 'at the time',
+    unknown: 'no position',
   },
   adjust: {
     help: 'Drag the anchor to move it',

@@ -28,6 +28,7 @@ import { DistanceStrip } from '../DistanceStrip';
 import { EventLog } from '../EventLog';
 import { anchorScene, layered, limitScene, rimOf } from '../scene/groundScene';
 import { trailScene, WHOLE_TRAIL } from '../scene/trailScene';
+import { ScrubReadouts } from '../ScrubReadouts';
 import { useScrub } from '../useScrub';
 
 const noteSchema = z.object({ note: optionalText(NOTE_CHARS) });
@@ -66,29 +67,29 @@ export function NightAccount({ stay }: { stay: Stay }) {
       scene={scene}
       framing={{ key: session.id, points: [...rimOf(anchor, session.radiusM), ...crumbs] }}
     >
-      <Chip
-        tone={scrub.reading ? 'caution' : 'accent'}
-        icon="history"
-        label={scrub.reading ?? writeMoment(session.droppedAt)}
-      />
+      <Chip icon="history" label={writeMoment(session.droppedAt)} />
     </SeaChart>
   );
   return (
     <ChartFrame chart={chart}>
       <DistanceStrip {...stay} window={WHOLE_TRAIL} untilT={endT} heightDp={72} scrub={scrub} />
-      <Inline>
-        <Readout
-          label={t('anchor.history.furthest')}
-          value={writeLength(session.furthestM || null, unit)}
-          unit={t('anchor.watch.of', { radius: writeLength(session.radiusM, unit, 1) })}
-        />
-        <Readout label={t('anchor.history.alarms')} value={String(alarms)} />
-        <Readout
-          label={t('anchor.history.gaps')}
-          value={String(gaps)}
-          unit={gaps ? writeSpan(unwatchedMs) : undefined}
-        />
-      </Inline>
+      {scrub.moment ? (
+        <ScrubReadouts moment={scrub.moment} />
+      ) : (
+        <Inline>
+          <Readout
+            label={t('anchor.history.furthest')}
+            value={writeLength(session.furthestM || null, unit)}
+            unit={t('anchor.watch.of', { radius: writeLength(session.radiusM, unit, 1) })}
+          />
+          <Readout label={t('anchor.history.alarms')} value={String(alarms)} />
+          <Readout
+            label={t('anchor.history.gaps')}
+            value={String(gaps)}
+            unit={gaps ? writeSpan(unwatchedMs) : undefined}
+          />
+        </Inline>
+      )}
       <RowCard>
         <Row
           icon="schedule"

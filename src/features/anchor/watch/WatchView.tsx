@@ -3,12 +3,11 @@ import { useWindowDimensions, View } from 'react-native';
 import { t } from '../../../i18n';
 import { anchorOf } from '../../../lib/anchor/ground';
 import type { AnchorSession } from '../../../lib/anchor/session';
-import { MINUTE_MS, SECOND_MS } from '../../../lib/units/time';
+import { MINUTE_MS } from '../../../lib/units/time';
 import { useNow } from '../../../hooks/useNow';
 import { useAnchor } from '../../../store/anchor';
 import { Button, IconButton } from '../../../ui/Button';
 import { ChartFrame } from '../../../ui/ChartFrame';
-import { Chip } from '../../../ui/Chip';
 import { Choice } from '../../../ui/Choice';
 import { Page } from '../../../ui/Page';
 import { Inline } from '../../../ui/Stack';
@@ -20,6 +19,7 @@ import { DistanceStrip } from '../DistanceStrip';
 import { EventLog } from '../EventLog';
 import { layered } from '../scene/groundScene';
 import { WHOLE_TRAIL, type TrailWindow } from '../scene/trailScene';
+import { ScrubReadouts } from '../ScrubReadouts';
 import { TideLines } from '../TideLines';
 import { useScrub } from '../useScrub';
 import { useTrail } from '../useTrail';
@@ -33,7 +33,6 @@ import { WatchSheets, type Opened } from './WatchSheets';
 
 const WINDOWS: TrailWindow[] = [0, 1, 2, 3];
 const WINDOW_NAMES = ['tenMinutes', 'hour', 'sixHours', 'all'] as const;
-const GHOST_LAPSE_MS = 10 * SECOND_MS;
 /** A tablet has room for what a phone keeps one tap away. */
 const ROOMY_DP = 600;
 
@@ -45,7 +44,7 @@ export function WatchView({ session, opened, open }: Props) {
   const [window, setWindow] = useState<TrailWindow>(WHOLE_TRAIL);
   const events = useAnchor((state) => state.events);
   const stay = { session, events, trail: useTrail().trail };
-  const scrub = useScrub(stay, GHOST_LAPSE_MS);
+  const scrub = useScrub(stay);
   const { scene, points } = useWatchScene(session, window);
   const tide = useAnchorTide(anchorOf(session), session, session.soundedAt);
   const { raise } = useWatchExits();
@@ -62,7 +61,6 @@ export function WatchView({ session, opened, open }: Props) {
   );
   const chart = (
     <SeaChart scene={scrub.scene ? layered(scene, scrub.scene) : scene} framing={{ key: session.id, points }}>
-      {scrub.reading && <Chip tone="caution" icon="history" label={scrub.reading} onPress={scrub.clear} />}
       <WatchChips session={session} tide={tide} />
     </SeaChart>
   );
@@ -84,7 +82,7 @@ export function WatchView({ session, opened, open }: Props) {
     <Page bare tools={tools}>
       <ChartFrame chart={chart} chartShare={session.practice ? '44%' : '54%'} actions={actions}>
         {session.practice ? <PracticeControls /> : <LocationNotice />}
-        <Instruments radiusM={session.radiusM} />
+        {scrub.moment ? <ScrubReadouts moment={scrub.moment} /> : <Instruments radiusM={session.radiusM} />}
         {roomy && (
           <Choice
             label={t('anchor.trail.label')}
