@@ -1,11 +1,15 @@
-import { screen, tap, type } from './app';
+import { launch, screen, tap, type } from './app';
 import { phone } from './phone';
 
 export const BREST = 'ticon/brest-3-fra-refmar';
 
-export async function openTides() {
-  await tap(/Next tides/);
+export function launchAt(time, settings = {}) {
+  jest.setSystemTime(Date.parse(time));
+  for (const [name, value] of Object.entries(settings)) phone.storage.set(`settings.${name}`, JSON.stringify(value));
+  return launch();
 }
+
+export const openTides = () => tap(/Next tides/);
 
 export async function choosePort(typed, name) {
   await type('Port or country', typed);
@@ -15,4 +19,5 @@ export async function choosePort(typed, name) {
 /** The table's rows, as a screen reader says them. */
 export const tableRows = () => screen.queryAllByLabelText(/^(High|Low) water \d/).map((row) => row.props['aria-label']);
 
-export const storedPortCount = () => phone.databases.get('boat-captain.db').exec('SELECT count(*) FROM ports')[0].values[0][0];
+export const database = () => phone.databases.get('boat-captain.db');
+export const storedPortCount = () => database().exec('SELECT count(*) FROM ports')[0].values[0][0];

@@ -3,12 +3,10 @@ import minBy from 'lodash/minBy';
 import { brest } from '../../../assets/tides/astronomy.json';
 import { HOUR_MS, MINUTE_MS } from '../units/time';
 import type { Port } from './port';
-import { stretchOf, type Turn } from './turns';
+import { DOUBLE_TIDE_MS, stretchOf, type Turn } from './turns';
 
 /** Brest's semi-diurnal tide. The range is fitted to the almanac, whose own unit is 6.10 m. */
 const ALMANAC_TIDE = { datumM: 0, meanSpringRangeM: 6.18, constituents: brest };
-/** Turns of one kind closer than this are the two halves of a double tide. */
-const DOUBLE_TIDE_MS = 5 * HOUR_MS;
 
 export const coefficientOf = (rangeM: number, meanSpringRangeM: number) =>
   clamp(Math.round((100 * rangeM) / meanSpringRangeM), 20, 120);

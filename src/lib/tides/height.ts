@@ -58,10 +58,13 @@ export function waterAt(port: Harmonics) {
   function heightM(t: number) {
     const midnight = midnightBefore(t);
     const ms = t - midnight;
-    return waves(midnight).reduce(
-      (sum, wave) => sum + wave.ampM * Math.cos(wave.phase + wave.speed * ms),
-      port.datumM,
-    );
+    const today = waves(midnight);
+    let sumM = port.datumM;
+    for (let i = 0; i < today.length; i++) {
+      const wave = today[i]!;
+      sumM += wave.ampM * Math.cos(wave.phase + wave.speed * ms);
+    }
+    return sumM;
   }
 
   /** The heights at `count` times, `SAMPLE_MS` apart from `from`, which is a multiple of it. */

@@ -20,6 +20,7 @@ const SPELLINGS: [RegExp, string][] = [
 function spellingsOf(name: string) {
   const plain = fold(name);
   const others = SPELLINGS.map(([word, other]) => plain.replace(word, other));
+  if (/['’]/.test(name)) others.push(fold(name.replace(/['’]/g, '')));
   if (/[äöü]/.test(name)) others.push(fold(name.replace(/[äöü]/g, '$&e')));
   return [plain, ...others.filter((spelling) => spelling !== plain)];
 }

@@ -1,4 +1,4 @@
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '../units/time';
+import { HOUR_MS, MINUTE_MS } from '../units/time';
 import { SAMPLE_MS, waterAt, type Water } from './height';
 import type { Harmonics } from './port';
 
@@ -12,14 +12,18 @@ const LEAST_TIDE_M = 0.015;
 const LEAST_SHARE_OF_SPRINGS = 0.02;
 /** With a smaller range, all that moves the water is the weather. */
 const TIDELESS_RANGE_M = 0.06;
-/** How far to look either side for a turn: enough for most days, then for diurnal tides, then for a neap with none. */
-const MARGINS_MS = [9 * HOUR_MS, 1.5 * DAY_MS, 8 * DAY_MS];
+/** Turns of one kind closer than this are the two halves of a double tide. */
+export const DOUBLE_TIDE_MS = 5 * HOUR_MS;
+/** In turn, how much further to look for a turn: enough for most days, for diurnal tides, for a neap with none. */
+const REACHES = [9, 6, 12, 24, 168].map((hours) => (hours * HOUR_MS) / SAMPLE_MS);
 
 export const isTideless = (port: Harmonics) => port.meanSpringRangeM < TIDELESS_RANGE_M;
 
+type Reversal = { i: number; kind: Turn['kind'] };
+
 /** The samples from which the water goes back by at least `leastM` on both sides. Highs and lows so alternate. */
 function reversals(heightsM: number[], leastM: number) {
-  const found: { i: number; kind: Turn['kind'] }[] = [];
+  const found: Reversal[] = [];
   let [high, low] = [0, 0];
   let rising: boolean | undefined;
   for (let i = 1; i < heightsM.length; i++) {
@@ -58,20 +62,28 @@ function toVertexMs(heightsM: number[], i: number) {
   return Math.round((samples * SAMPLE_MS) / MINUTE_MS) * MINUTE_MS;
 }
 
+/** Whether the last turn found, `beyondMs` outside the span, bounds the tides in it. A high close by may be a twin. */
+const isBound = ({ kind }: Reversal, beyondMs: number) => beyondMs > (kind === 'HW' ? DOUBLE_TIDE_MS : SAMPLE_MS);
+
 /** The water from `from` to `to`, and on to the next turn either side where there is one. */
 export function stretchOf(port: Harmonics, from: number, to: number): Stretch {
   const water = waterAt(port);
+  let start = Math.floor(from / SAMPLE_MS) * SAMPLE_MS;
+  let heightsM = water.sampleM(start, Math.ceil((to - start) / SAMPLE_MS) + 1);
+  if (isTideless(port)) return { start, heightsM, turns: [] };
+
   const leastM = Math.max(LEAST_TIDE_M, LEAST_SHARE_OF_SPRINGS * port.meanSpringRangeM);
-  let stretch!: Stretch;
-  for (const marginMs of MARGINS_MS) {
-    const start = Math.floor((from - marginMs) / SAMPLE_MS) * SAMPLE_MS;
-    const heightsM = water.sampleM(start, Math.ceil((to + marginMs - start) / SAMPLE_MS) + 1);
-    if (isTideless(port)) return { start, heightsM, turns: [] };
-    const turns = reversals(heightsM, leastM).map(({ i, kind }) =>
-      stepToTurn(water, start + i * SAMPLE_MS + toVertexMs(heightsM, i), kind),
-    );
-    stretch = { start, heightsM, turns };
-    if (turns.some(({ t }) => t < from) && turns.some(({ t }) => t >= to)) break;
+  const timeOf = (i: number) => start + i * SAMPLE_MS;
+  let found: Reversal[] = [];
+  for (const count of REACHES) {
+    const [first, last] = [found[0], found.at(-1)];
+    const before = first && isBound(first, from - timeOf(first.i)) ? 0 : count;
+    const after = last && isBound(last, timeOf(last.i) - to) ? 0 : count;
+    if (!before && !after) break;
+    heightsM = water.sampleM(timeOf(-before), before).concat(heightsM, water.sampleM(timeOf(heightsM.length), after));
+    start = timeOf(-before);
+    found = reversals(heightsM, leastM);
   }
-  return stretch;
+  const turns = found.map(({ i, kind }) => stepToTurn(water, timeOf(i) + toVertexMs(heightsM, i), kind));
+  return { start, heightsM, turns };
 }
