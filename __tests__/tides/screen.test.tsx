@@ -1,4 +1,4 @@
-import { ANCHORAGE, fire, giveFix, launch, screen, settle, tap, type, wait } from '../support/app';
+import { ANCHORAGE, fire, giveFix, launch, screen, tap, type, wait } from '../support/app';
 import { BREST, choosePort, launchAt, openTides, tableRows } from '../support/tides';
 
 const sees = (text) => expect(screen.getAllByText(text).length).toBeGreaterThan(0);
@@ -69,7 +69,6 @@ test('the curve reads in feet where it is moved, and works out no tide', async (
 
 test('a favourite that is no longer bundled leads to the search; a tideless port says so', async () => {
   await launchAt('2027-06-12T18:00Z', { favouritePortId: 'gone' });
-  await settle();
   sees(/Choose a port and star it/);
   await openTides();
   await choosePort('stralsund', /^Stralsund/);
