@@ -12,7 +12,7 @@ export const tides = {
       'Check the spelling, or search for the country and choose a port close by. Some ports have no open tide data.',
   },
   star: 'Make this the favourite port',
-  unstar: 'Remove from favourite',
+  unstar: 'Remove the favourite star',
   starHelp: 'Star a port to see its tides on Home.',
   now: 'Now',
   rising: '{{unit}}, rising',
