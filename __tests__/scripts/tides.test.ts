@@ -1,10 +1,14 @@
 import { spawnSync } from 'node:child_process';
 
 const tides = (options) =>
-  spawnSync(process.execPath, ['--import', 'tsx', 'scripts/tides.ts', ...options.split(' ')], { encoding: 'utf8' });
+  spawnSync(process.execPath, ['--import', 'tsx', 'scripts/tides.ts', ...options.split(' ')], {
+    encoding: 'utf8',
+  });
 
 test('it prints the turns of the nearest port', () => {
-  const { port, events } = JSON.parse(tides('--near=48.38,-4.50 --from=2027-03-01T00:00:00Z --to=2027-03-08').stdout);
+  const { port, events } = JSON.parse(
+    tides('--near=48.38,-4.50 --from=2027-03-01T00:00:00Z --to=2027-03-08').stdout,
+  );
   expect(port).toBe('Brest');
   expect(events).toHaveLength(27);
   expect(events.find(({ kind }) => kind === 'HW')).toEqual({

@@ -46,7 +46,9 @@ test('a poor scope and a grounding are flagged before arming', async () => {
   await tap('Drop anchor here');
   sees('Check the tide first');
   sees('HW 00:40: scope falls to 2.4:1; 31 m gives 5:1\nLW 07:09: aground, 0.5 m short of floating');
-  expect(require('../../src/services/anchor/state').anchorState.getState().session?.state).not.toBe('watching');
+  expect(require('../../src/services/anchor/state').anchorState.getState().session?.state).not.toBe(
+    'watching',
+  );
 });
 
 test('with no draught it gives the depth, in feet and UTC if so set', async () => {

@@ -40,7 +40,10 @@ test('the copy goes in small batches, survives being killed, and then SQLite ans
   await start().listPorts();
   await wait(COPY_S);
   const { listPorts, findPort } = start();
-  expect((await listPorts()).map(({ name }) => name)).toEqual(['Kept', ...asset.ports.slice(1).map(({ name }) => name)]);
+  expect((await listPorts()).map(({ name }) => name)).toEqual([
+    'Kept',
+    ...asset.ports.slice(1).map(({ name }) => name),
+  ]);
   expect(await findPort(BREST)).toEqual(unpackPorts(asset).find(({ id }) => id === BREST));
   expect(await findPort('gone')).toBeNull();
 });

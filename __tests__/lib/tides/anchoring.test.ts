@@ -5,10 +5,17 @@ import { HOUR_MS, MINUTE_MS } from '../../../src/lib/units/time';
 import { portNamed, ports } from './support';
 
 const outlook = { highest: { heightM: 6 }, lowest: { heightM: 1 } };
-const advise = (rodeM, depthM, draughtM = null) => adviceFor(outlook, { rodeM, depthM, bowHeightM: 1 }, 2, draughtM);
+const advise = (rodeM, depthM, draughtM = null) =>
+  adviceFor(outlook, { rodeM, depthM, bowHeightM: 1 }, 2, draughtM);
 
 test('depths move with the tide from its height at the sounding', () => {
-  expect(advise(39, 5, 1.5)).toEqual({ scope: 3.9, poorScope: false, goodRodeM: 50, spareM: 2.5, aground: false });
+  expect(advise(39, 5, 1.5)).toEqual({
+    scope: 3.9,
+    poorScope: false,
+    goodRodeM: 50,
+    spareM: 2.5,
+    aground: false,
+  });
 });
 
 test('scope is poor under 3:1, and never rounded up to it', () => {

@@ -17,7 +17,9 @@ test('the asset is under 1 MB and covers the seven countries', () => {
 });
 
 test('every port can be told from the others, and credits a licence that allows commercial use', () => {
-  expect(new Set(ports.map(({ name, state, country }) => [name, state, country].join())).size).toBe(ports.length);
+  expect(new Set(ports.map(({ name, state, country }) => [name, state, country].join())).size).toBe(
+    ports.length,
+  );
   expect(namesWhere(({ state }) => state && !words.state[state])).toEqual([]);
   expect(namesWhere(({ credit }) => !/Licensed CC BY 4\.0|public domain/.test(credit))).toEqual([]);
 });
@@ -44,7 +46,9 @@ test('at every port heights are finite, and highs and lows alternate from one da
     const follows = (row, before) =>
       row.t > before.t && row.kind !== before.kind && row.heightM > before.heightM === (row.kind === 'HW');
     return !(
-      days.every(({ curve }) => curve.length >= 145 && curve.every(({ heightM }) => Math.abs(heightM) < 16)) &&
+      days.every(
+        ({ curve }) => curve.length >= 145 && curve.every(({ heightM }) => Math.abs(heightM) < 16),
+      ) &&
       rows.every((row, at) => at === 0 || follows(row, rows[at - 1])) &&
       rows.every(({ coefficient }) => coefficient === null || (coefficient >= 20 && coefficient <= 120)) &&
       (isTideless(port) ? rows.length === 0 : rows.length > 0 || port.meanSpringRangeM < 0.2)

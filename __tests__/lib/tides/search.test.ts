@@ -2,7 +2,10 @@ import { tides as words } from '../../../src/i18n/en/tides';
 import { indexPorts, nearestFirst, searchPorts } from '../../../src/lib/tides/search';
 import { ports } from './support';
 
-const index = indexPorts(ports, ({ country, state }) => `${words.country[country]} ${words.state[state] ?? ''}`);
+const index = indexPorts(
+  ports,
+  ({ country, state }) => `${words.country[country]} ${words.state[state] ?? ''}`,
+);
 const names = (typed, within = index) => searchPorts(within, typed).map(({ name }) => name);
 
 test.each([

@@ -30,7 +30,11 @@ test.each([
 
 test('heights are within 5 mm of the predictor’s, nodal corrections included, from 1950 to 2099', () => {
   const agrees = (port, midnight) => {
-    const waves = port.constituents.map(({ name, ampM, phaseDeg }) => ({ name, amplitude: ampM, phase: phaseDeg }));
+    const waves = port.constituents.map(({ name, ampM, phaseDeg }) => ({
+      name,
+      amplitude: ampM,
+      phase: phaseDeg,
+    }));
     const noon = midnight + 12 * HOUR_MS;
     const { level } = createTidePredictor(waves).getWaterLevelAtTime({ time: new Date(noon) });
     expect(Math.abs(tideAt(port, noon).heightM - port.datumM - level)).toBeLessThan(0.005);
@@ -50,26 +54,35 @@ test('each turn is the extreme of the minutes around it, and the curve follows t
       expect(row.heightM).toBe(row.kind === 'HW' ? Math.max(...around) : Math.min(...around));
       expect(heightOnCurveM(curve, row.t)).toBeCloseTo(row.heightM, 9);
     }
-    const errorsM = minutes.map((trueM, minute) => Math.abs(heightOnCurveM(curve, from + minute * MINUTE_MS) - trueM));
+    const errorsM = minutes.map((trueM, minute) =>
+      Math.abs(heightOnCurveM(curve, from + minute * MINUTE_MS) - trueM),
+    );
     expect(Math.max(...errorsM)).toBeLessThan(0.015);
   };
   fc.assert(fc.property(anyPort, anyDay, holds), { seed: 6, numRuns: 25 });
 });
 
-test.each(['Brest', 'Bournemouth', 'Weymouth', 'Galveston', 'Pensacola', 'Kiel-Holtenau'])('a month at %s lists the turns of its days', (name) => {
-  const days = Array.from({ length: 30 }, (_, i) => rowsAt(name, `2027-04-${`${i + 1}`.padStart(2, '0')}`));
-  expect(days.flat()).toEqual(rowsAt(name, '2027-04-01', 30));
-});
+test.each(['Brest', 'Bournemouth', 'Weymouth', 'Galveston', 'Pensacola', 'Kiel-Holtenau'])(
+  'a month at %s lists the turns of its days',
+  (name) => {
+    const days = Array.from({ length: 30 }, (_, i) => rowsAt(name, `2027-04-${`${i + 1}`.padStart(2, '0')}`));
+    expect(days.flat()).toEqual(rowsAt(name, '2027-04-01', 30));
+  },
+);
 
 test('the water rises before high water and falls after it', () => {
   const [high] = highsAt('Saint-Malo', '2027-03-10');
-  expect([-5, 5].map((minutes) => tideAt(portNamed('Saint-Malo'), high.t + minutes * MINUTE_MS).rising)).toEqual([true, false]);
+  expect(
+    [-5, 5].map((minutes) => tideAt(portNamed('Saint-Malo'), high.t + minutes * MINUTE_MS).rising),
+  ).toEqual([true, false]);
 });
 
 test('at a port with 0.1 m of range, ripples are not listed as tides', () => {
   const port = portWith({ M2: [0.05, 0], M8: [0.006, 180] }, 0.1);
   const { rows, curve } = tideTable(port, daysFrom('2027-03-01', 7));
-  const bends = curve.filter((at, i) => i > 0 && (at.heightM - curve[i - 1].heightM) * (curve[i + 1]?.heightM - at.heightM) < 0);
+  const bends = curve.filter(
+    (at, i) => i > 0 && (at.heightM - curve[i - 1].heightM) * (curve[i + 1]?.heightM - at.heightM) < 0,
+  );
   expect(bends.length).toBeGreaterThan(50);
   // Seven days hold 27.05 half periods of M2.
   expect([27, 28]).toContain(rows.length);
@@ -88,7 +101,11 @@ test('both halves of a double high water are listed, and measured from the true 
 });
 
 test('the hump in a double low water has no coefficient', () => {
-  expect(highsAt('Weymouth', '2026-07-15').map(({ coefficient }) => coefficient !== null)).toEqual([true, false, true]);
+  expect(highsAt('Weymouth', '2026-07-15').map(({ coefficient }) => coefficient !== null)).toEqual([
+    true,
+    false,
+    true,
+  ]);
 });
 
 test('the stand at Le Havre is given as a span, and Brest has none', () => {
@@ -124,5 +141,7 @@ test('the almanac gives one tide one figure along the coast, though it reaches D
 });
 
 test('the great tide of 21 March 2015 is within 2 of its coefficient, 119', () => {
-  expect(Math.abs(Math.max(...highsAt('Saint-Malo', '2015-03-21').map((row) => row.almanacCoefficient)) - 119)).toBeLessThanOrEqual(2);
+  expect(
+    Math.abs(Math.max(...highsAt('Saint-Malo', '2015-03-21').map((row) => row.almanacCoefficient)) - 119),
+  ).toBeLessThanOrEqual(2);
 });

@@ -14,11 +14,18 @@ test.each([
 ])('in %s, %s starts at %s and lasts %d hours', (tz, day, start, hours) => {
   const { from, to } = spanOfDay(tz, day);
   expect([from, (to - from) / 3600e3]).toEqual([Date.parse(start), hours]);
-  expect([from - 1, from, to - 1, to].map((t) => wallTime(tz, t).day === day)).toEqual([false, true, true, false]);
+  expect([from - 1, from, to - 1, to].map((t) => wallTime(tz, t).day === day)).toEqual([
+    false,
+    true,
+    true,
+    false,
+  ]);
 });
 
 test('each time has its own offset, and midnight is 00:00', () => {
-  const clocks = ['2027-03-27T23:00Z', '2027-03-28T00:59:59Z', '2027-03-28T01:00Z'].map((t) => wallTime('Europe/Paris', Date.parse(t)).clock);
+  const clocks = ['2027-03-27T23:00Z', '2027-03-28T00:59:59Z', '2027-03-28T01:00Z'].map(
+    (t) => wallTime('Europe/Paris', Date.parse(t)).clock,
+  );
   expect(clocks).toEqual(['00:00', '01:59', '03:00']);
   expect(offsetMs('UTC', Date.parse('1955-05-05T05:05:05Z'))).toBe(0);
 });

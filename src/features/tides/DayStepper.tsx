@@ -20,7 +20,7 @@ export function DayStepper({ day, today, onChange }: Props) {
   const step = (days: 1 | -1) => (
     <Stack gap="xs">
       {/* As high as the field's label, at any text size. */}
-      <Text kind="label" aria-hidden>
+      <Text kind="chip" aria-hidden>
         {'\u00a0'}
       </Text>
       <IconButton

@@ -7,7 +7,6 @@ import type { Port } from '../../lib/tides/port';
 import { isTideless, stretchOf } from '../../lib/tides/turns';
 import { DAY_MS, MINUTE_MS } from '../../lib/units/time';
 import { useUnits } from '../../store/settings';
-import { Heading } from '../../ui/Card';
 import { Icon } from '../../ui/Icon';
 import { Inline, Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
@@ -52,7 +51,7 @@ export function NextTidesSummary() {
     <Touchable onPress={() => navigation.navigate('Tides')}>
       <Stack gap="sm">
         <Inline style={{ justifyContent: 'space-between' }}>
-          <Heading title={t('tides.home.title')} />
+          <Text kind="label">{t('tides.home.title')}</Text>
           <Icon name="chevron-right" ink="quiet" />
         </Inline>
         {port ? <NextTurns port={port} /> : <Text ink="quiet">{t(absence)}</Text>}

@@ -63,7 +63,8 @@ function toVertexMs(heightsM: number[], i: number) {
 }
 
 /** Whether the last turn found, `beyondMs` outside the span, bounds the tides in it. A high close by may be a twin. */
-const isBound = ({ kind }: Reversal, beyondMs: number) => beyondMs > (kind === 'HW' ? DOUBLE_TIDE_MS : SAMPLE_MS);
+const isBound = ({ kind }: Reversal, beyondMs: number) =>
+  beyondMs > (kind === 'HW' ? DOUBLE_TIDE_MS : SAMPLE_MS);
 
 /** The water from `from` to `to`, and on to the next turn either side where there is one. */
 export function stretchOf(port: Harmonics, from: number, to: number): Stretch {
@@ -80,7 +81,9 @@ export function stretchOf(port: Harmonics, from: number, to: number): Stretch {
     const before = first && isBound(first, from - timeOf(first.i)) ? 0 : count;
     const after = last && isBound(last, timeOf(last.i) - to) ? 0 : count;
     if (!before && !after) break;
-    heightsM = water.sampleM(timeOf(-before), before).concat(heightsM, water.sampleM(timeOf(heightsM.length), after));
+    heightsM = water
+      .sampleM(timeOf(-before), before)
+      .concat(heightsM, water.sampleM(timeOf(heightsM.length), after));
     start = timeOf(-before);
     found = reversals(heightsM, leastM);
   }
