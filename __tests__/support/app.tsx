@@ -50,12 +50,20 @@ export function killApp() {
   phone.appState = 'background';
 }
 
+function jestRuntime() {
+  jest.resetModules();
+  return (path) => require(`../../src/services/${path}`);
+}
+
+/** For a test file that draws no screens: another way to make each new runtime. */
+export const restartWith = (newRuntime) => void (running.newRuntime = newRuntime);
+
 /** Starts the app's services with no screen. */
 export function startHeadless() {
-  jest.resetModules();
-  phone.process = { dead: false, taskEvents: 0, overdue: new Map(), responseListeners: new Set() };
+  const service = (running.newRuntime ?? jestRuntime)();
+  phone.process = { service, dead: false, taskEvents: 0, overdue: new Map(), responseListeners: new Set() };
   wireReactNative();
-  return require('../../src/services/startUp');
+  return service('startUp');
 }
 
 /** Opens the app, killing it first if it runs. */

@@ -11,7 +11,7 @@ import { duties } from './duty';
 import { deliverFixes } from './fixes/pipeline';
 import { fixesWanted, refreshFixSupply } from './fixes/supply';
 import { mobDuty } from './mob/duty';
-import { restored } from './restore';
+import { restored, storageState } from './restore';
 import { timerDuty } from './timer/duty';
 import { trackDuty } from './tracks/duty';
 
@@ -38,6 +38,8 @@ export function startUp() {
   void reconcile();
   const stops = [
     presence.subscribe(({ inFront }) => inFront && void reconcile()),
+    // Storage may open at a later try, on the arrival of a fix.
+    storageState.subscribe((now, before) => now.restored && !!before.failure && void reconcile()),
     notifier.onAnswer((alarm) => void restored().then(() => answerFromNotification(alarm))),
   ];
   return () => stops.forEach((stop) => stop());

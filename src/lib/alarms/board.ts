@@ -17,7 +17,7 @@ export type AlarmKind = (typeof ALARM_KINDS)[number];
 
 export const SILENCE_MS = MINUTE_MS;
 /** These ring on until someone answers, even if the boat swings back. */
-const LATCHING: readonly AlarmKind[] = ['drag', 'sector', 'creep'];
+export const LATCHING: readonly AlarmKind[] = ['drag', 'sector', 'creep'];
 
 export type AlarmSpec = {
   kind: AlarmKind;

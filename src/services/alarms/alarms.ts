@@ -6,6 +6,7 @@ import {
   alarmsOn,
   answered,
   asOf,
+  LATCHING,
   needsVolume,
   ringingOn,
   withClockBack,
@@ -160,6 +161,8 @@ export async function repostLostAlarms() {
 /** After a force stop Android still lists requests that it will never ring, so all are made again. */
 export async function reconcileAlarms() {
   followClock();
+  // During a watch, a drag that only the OS knows of is one that could not be saved, and it still awaits an answer.
+  if (alarmStands('gpsLost')) adopt((await pendingAlarms()).filter(({ kind }) => LATCHING.includes(kind)));
   await repost(alarmsOn(alarmBoard.getState()).map((alarm) => alarm.kind));
   const orphans = await withdrawOrphans(alarmBoard.getState);
   if (orphans.some((alarm) => alarm.kind === 'gpsLost') && !alarmBoard.getState().gpsLost)

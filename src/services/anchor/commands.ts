@@ -101,7 +101,7 @@ export async function chooseAlarmSound(alarmSound: AlarmSound) {
   const session = before && { ...before, alarmSound };
   anchorState.setState({ session });
   const alarms = session ? [alarmsOf(session).drag, alarmsOf(session).sector] : [];
-  await Promise.all([
+  await Promise.allSettled([
     ...alarms.map(retuneAlarm),
     session && saveWatch(session),
     changeSettings({ alarmSound }),

@@ -1,7 +1,7 @@
 import { anchorOf } from '../../lib/anchor/ground';
 import type { AnchorEvent, AnchorSession } from '../../lib/anchor/session';
-import { beginWatch, stepWatch, type Watch } from '../../lib/anchor/watch';
-import { isFresh, isUsable, LOST_MS, type Fix } from '../../lib/fix/fix';
+import { beginWatch, lostAt, stepWatch, type Watch } from '../../lib/anchor/watch';
+import { isFresh, isUsable, type Fix } from '../../lib/fix/fix';
 import { sampleFixes } from '../../lib/fix/sample';
 import { metresBetween } from '../../lib/geo/sphere';
 import { alarmStands, reportCondition, setAlarm } from '../alarms/alarms';
@@ -60,7 +60,7 @@ async function judge(before: AnchorSession, watchBefore: Watch, fix: Fix) {
   await Promise.all([
     reportDrift(),
     events.some((event) => event.kind === 'creep') && reportCondition(alarms.creep, true),
-    healthy && fromMemory && setAlarm(alarms.gpsLost, Date.now() + LOST_MS),
+    healthy && fromMemory && setAlarm(alarms.gpsLost, lostAt(watch)),
     saveWatch(session, { events, fix, healthy }),
   ]);
   if (anchorState.getState().unsaved) await reportDrift();

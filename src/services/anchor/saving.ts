@@ -103,7 +103,7 @@ export async function saveWatch(session: AnchorSession, { events = [], fix, heal
   if (session.state === 'ended') owed.push({ sessionId, ended: session });
   owed.push(...events.map((event) => ({ sessionId, event })));
   if (fix) owed.push({ sessionId, fix });
-  if (healthy) provedT = Date.now();
+  if (healthy) provedT = fix?.t;
   keepPoints(MOST_POINTS_OWED);
   const raised = owed.flatMap((entry): Raised[] =>
     'ended' in entry ? [{ id: entry.sessionId, t: entry.ended.endedAt ?? Date.now() }] : [],

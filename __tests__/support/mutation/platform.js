@@ -1,0 +1,8 @@
+// Filled in by `wireReactNative`.
+module.exports = {
+  AppState: {},
+  Linking: {},
+  Platform: {},
+  Vibration: {},
+  getLocales: () => [{ languageTag: 'en' }],
+};
