@@ -1,8 +1,8 @@
-import asset from '../../assets/tides/ports.json';
-import { unpackPorts } from '../../src/lib/tides/packing';
-import { killApp, launch, screen, startHeadless, tap, wait } from '../support/app';
-import { phone } from '../support/phone';
-import { BREST, choosePort, database, openTides, storedPortCount, tableRows } from '../support/tides';
+import asset from '../../../assets/tides/ports.json';
+import { unpackPorts } from '../../../src/lib/tides/packing';
+import { killApp, launch, screen, startHeadless, tap, wait } from '../../support/app';
+import { phone } from '../../support/phone';
+import { BREST, choosePort, database, openTides, storedPortCount, tableRows } from '../../support/tides';
 
 const COPY_S = 20;
 
@@ -10,7 +10,7 @@ function start() {
   killApp();
   phone.appState = 'active';
   startHeadless();
-  return require('../../src/services/tides/ports');
+  return require('../../../src/services/tides/ports');
 }
 
 test('start-up loads no port; a failed read can be tried again; a full disk stops only the copy', async () => {

@@ -1,5 +1,5 @@
-import { giveFix, launch, screen, settle, tap, type } from '../support/app';
-import { BREST, launchAt } from '../support/tides';
+import { giveFix, launch, screen, settle, tap, type } from '../../support/app';
+import { BREST, launchAt } from '../../support/tides';
 
 // At 20:00 on 12 June 2027 Brest has 2.91 m, then 5.96 m at 00:40 and 2.31 m at 07:09.
 const EVENING = '2027-06-12T18:00Z';
@@ -9,7 +9,7 @@ const sees = (text) => expect(screen.getAllByText(text).length).toBeGreaterThan(
 
 async function setUp({ at = ROADSTEAD, boat = BOAT, settings } = {}) {
   await launchAt(EVENING, settings);
-  await settle(() => require('../../src/services/boat').saveBoat(boat));
+  await settle(() => require('../../../src/services/boat').saveBoat(boat));
   await tap('Anchor', 'tab');
   await giveFix({ from: at });
 }
@@ -46,7 +46,7 @@ test('a poor scope and a grounding are flagged before arming', async () => {
   await tap('Drop anchor here');
   sees('Check the tide first');
   sees('HW 00:40: scope falls to 2.4:1; 31 m gives 5:1\nLW 07:09: aground, 0.5 m short of floating');
-  expect(require('../../src/services/anchor/state').anchorState.getState().session?.state).not.toBe(
+  expect(require('../../../src/services/anchor/state').anchorState.getState().session?.state).not.toBe(
     'watching',
   );
 });

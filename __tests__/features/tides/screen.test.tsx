@@ -1,5 +1,5 @@
-import { ANCHORAGE, fire, giveFix, launch, screen, tap, type, wait } from '../support/app';
-import { BREST, choosePort, launchAt, openTides, tableRows } from '../support/tides';
+import { ANCHORAGE, fire, giveFix, launch, screen, tap, type, wait } from '../../support/app';
+import { BREST, choosePort, launchAt, openTides, tableRows } from '../../support/tides';
 
 const sees = (text) => expect(screen.getAllByText(text).length).toBeGreaterThan(0);
 const textOf = (node) => (typeof node === 'string' ? node : node.children.map(textOf).join(''));
@@ -59,7 +59,7 @@ test('the curve reads in feet where it is moved, and works out no tide', async (
   await openTides();
   expect(tableRows()[0]).toBe('Low water 06:04, 7.1 ft');
   sees('9.6 ft at 20:00');
-  const waterAt = jest.spyOn(require('../../src/lib/tides/height'), 'waterAt');
+  const waterAt = jest.spyOn(require('../../../src/lib/tides/height'), 'waterAt');
   for (let step = 0; step < 3; step++)
     await fire(curve(), 'accessibilityAction', { nativeEvent: { actionName: 'decrement' } });
   sees('7.7 ft at 18:30');
