@@ -1,5 +1,5 @@
 import { giveFix, launch, nextFix, screen, settle, tap } from '../support/app';
-import { MOB } from '../support/logbook';
+import { holdSmallPhone, MOB } from '../support/logbook';
 
 const from = { lat: 48.358667, lon: -4.495 };
 const BOAT = {
@@ -16,6 +16,7 @@ const BOAT = {
 
 test('check 11: MOB locks the position, follows the boat and fills in the MAYDAY card', async () => {
   await launch();
+  await holdSmallPhone();
   await settle(() => require('../../src/services/boat').saveBoat(BOAT));
   await giveFix({ from });
   await tap(MOB);

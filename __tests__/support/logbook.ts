@@ -1,7 +1,13 @@
-import { tap, type } from './app';
+import { settle, tap, type } from './app';
 import { phone } from './phone';
 
 export const MOB = 'MOB: man overboard';
+
+/** Jest's own window is a tablet's, where the MAYDAY card stands beside the compass. Call it after `launch`. */
+export const holdSmallPhone = () =>
+  settle(() =>
+    require('react-native').Dimensions.set({ window: { width: 360, height: 640, scale: 2, fontScale: 1 } }),
+  );
 
 export const database = () => phone.databases.get('boat-captain.db');
 

@@ -1,6 +1,6 @@
 import { parse } from 'papaparse';
-import { giveFix, launch, nextFix, screen, setAppState, tap, type, wait } from '../../support/app';
-import { refuseWrites, rowsOf, startPassage } from '../../support/logbook';
+import { fire, giveFix, launch, nextFix, screen, setAppState, tap, type, wait } from '../../support/app';
+import { database, refuseWrites, rowsOf, startPassage } from '../../support/logbook';
 import { sensors } from '../../support/native/expo-sensors';
 import { phone } from '../../support/phone';
 
@@ -146,4 +146,28 @@ test('editing changes only what was retyped, survives a failed save, and is expo
   await tap('Delete');
   expect(rowsOf('logEntries')).toEqual([]);
   expect(screen.getByText('No entry')).toBeTruthy();
+});
+
+test('a long passage is read in whole days as it is scrolled, and no unread day is flagged', async () => {
+  await openNewPassage();
+  const [{ id, startedOn }] = rowsOf('passages');
+  for (let hour = 0; hour < 10 * 24; hour++) {
+    const row = [`entry${hour}`, id, Date.parse(startedOn) + hour * 3_600_000];
+    database().run(
+      "INSERT INTO logEntries (id, passageId, t, utcOffsetMin, kind) VALUES (?, ?, ?, 0, 'note')",
+      row,
+    );
+  }
+  await skipDays(9);
+  await tap('Back');
+  await tap(/^Brest to Falmouth/);
+  const entriesByDay = () =>
+    screen.getByTestId('log').props.data.flatMap((line) => line.entries?.length ?? []);
+  expect(entriesByDay().filter(Boolean)).toEqual([24, 24]);
+  expect(entriesByDay().at(-1)).toBe(24);
+  for (let scroll = 0; scroll < 3; scroll++) await fire(screen.getByTestId('log'), 'endReached');
+  expect(entriesByDay().filter(Boolean)).toEqual(Array(10).fill(24));
+
+  await tap('Export CSV');
+  expect(phone.shared[0].text.trim().split('\r\n')).toHaveLength(241);
 });

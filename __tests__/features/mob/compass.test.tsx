@@ -2,16 +2,8 @@ import { giveFix, launch, nextFix, screen, settle, tap, wait } from '../../suppo
 import { MOB } from '../../support/logbook';
 import { sensors } from '../../support/native/expo-sensors';
 
-const mockHeadingWatchers = new Set();
-jest.mock('expo-location', () => ({
-  ...jest.requireActual('expo-location'),
-  async watchHeadingAsync(watcher) {
-    mockHeadingWatchers.add(watcher);
-    return { remove: () => mockHeadingWatchers.delete(watcher) };
-  },
-}));
-
-const giveHeading = (heading) => settle(() => mockHeadingWatchers.forEach((watcher) => watcher(heading)));
+const headingWatchers = () => require('expo-location').headingWatchers;
+const giveHeading = (heading) => settle(() => headingWatchers().forEach((watcher) => watcher(heading)));
 
 async function expectCard(reference, turnDeg) {
   await wait(1);
@@ -40,5 +32,5 @@ test('the card turns the short way, by the best reference that there is, and nam
   await expectCard('Course up (COG)', -40);
 
   await tap(/^Use other screens/);
-  expect(mockHeadingWatchers.size).toBe(0);
+  expect(headingWatchers().size).toBe(0);
 });

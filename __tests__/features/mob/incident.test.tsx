@@ -1,9 +1,14 @@
 import { giveFix, killApp, launch, nextFix, screen, setAppState, settle, tap, wait } from '../../support/app';
-import { database, MOB, refuseWrites, rowsOf, startPassage } from '../../support/logbook';
+import { database, holdSmallPhone, MOB, refuseWrites, rowsOf, startPassage } from '../../support/logbook';
 import { loopsPlaying, phone } from '../../support/phone';
 
 const PUT_AWAY = /^Use other screens/;
 const isOpen = () => !!screen.queryByLabelText('Man overboard');
+
+async function launchOnPhone() {
+  await launch();
+  await holdSmallPhone();
+}
 
 async function end() {
   await tap('End incident');
@@ -11,7 +16,7 @@ async function end() {
 }
 
 test('three taps make one incident, which survives a restart and is logged with no passage open', async () => {
-  await launch();
+  await launchOnPhone();
   await giveFix();
   await tap(MOB);
   await nextFix({ metres: 30 });
@@ -24,7 +29,7 @@ test('three taps make one incident, which survives a restart and is logged with 
   expect(phone.keptAwake).toContain('mob');
   expect(phone.location.task).not.toBeNull();
 
-  await launch();
+  await launchOnPhone();
   await nextFix({ metres: 80 });
   expect(screen.getByLabelText('Distance 80 m')).toBeTruthy();
   await wait(20);
@@ -43,7 +48,7 @@ test('three taps make one incident, which survives a restart and is logged with 
 });
 
 test('a false alarm leaves no entry, and a real one goes into the open passage', async () => {
-  await launch();
+  await launchOnPhone();
   await tap('Logbook');
   await startPassage();
   await giveFix();
@@ -62,7 +67,7 @@ test('a false alarm leaves no entry, and a real one goes into the open passage',
 
 test('with location denied it opens, gives placeholders, and marks the first fix that comes', async () => {
   phone.location.permission = 'denied';
-  await launch();
+  await launchOnPhone();
   await tap(MOB);
   await tap('Open settings');
   expect(phone.settingsOpened).toBe(1);
@@ -78,13 +83,13 @@ test('with location denied it opens, gives placeholders, and marks the first fix
   killApp();
   await nextFix();
   await nextFix({ metres: 20 });
-  await launch();
+  await launchOnPhone();
   expect(screen.getByText('The position is from the first fix, taken 5 s after the tap.')).toBeTruthy();
   expect(screen.getByText('47°30.000′N 002°54.000′W')).toBeTruthy();
 });
 
 test('an old fix is marked with its age, is no measure of distance, and a practice fix never replaces it', async () => {
-  await launch();
+  await launchOnPhone();
   await giveFix();
   await wait(120);
   await tap(MOB);
@@ -95,7 +100,7 @@ test('an old fix is marked with its age, is no measure of distance, and a practi
 });
 
 test('a ringing alarm can be answered without leaving the incident', async () => {
-  await launch();
+  await launchOnPhone();
   await settle(() => require('../../../src/services/alarms/soundTest').testSound('bell'));
   await tap(MOB);
   expect(screen.getAllByRole('button', { name: 'Stop the test' })).toHaveLength(2);
@@ -105,7 +110,7 @@ test('a ringing alarm can be answered without leaving the incident', async () =>
 });
 
 test('with storage hung and then full, it works from memory and is saved once storage is back', async () => {
-  await launch();
+  await launchOnPhone();
   await giveFix();
   const { read } = require('../../../src/services/db/connection');
   read(() => new Promise(() => {})).catch(() => {});
@@ -125,14 +130,15 @@ test('with storage hung and then full, it works from memory and is saved once st
 });
 
 test('a tap before storage opens works, and loses neither itself nor the stored incident', async () => {
-  await launch();
+  await launchOnPhone();
   await giveFix();
   await tap(MOB);
   const [stored] = rowsOf('mobEvents');
   const [[version]] = database().exec('PRAGMA user_version')[0].values;
+  await wait(10);
   database().exec('PRAGMA user_version = 99');
 
-  await launch();
+  await launchOnPhone();
   await tap(MOB);
   await nextFix({ metres: 100 });
   await nextFix({ metres: 130 });

@@ -5,7 +5,7 @@ import { localClockOf, localDayOf, zoneOf } from '../../lib/logbook/stamp';
 import { deleteEntry, writeEntry } from '../../services/db/logbook';
 import { useUnits } from '../../store/settings';
 import { Button } from '../../ui/Button';
-import { confirm } from '../../ui/confirm';
+import { confirmDelete } from '../../ui/confirmDelete';
 import { DateField } from '../../ui/form/DateField';
 import { FormSheet } from '../../ui/form/FormSheet';
 import { NumberField } from '../../ui/form/NumberField';
@@ -18,13 +18,11 @@ type Props = { entry: LogEntry; isNew: boolean; onClose: () => void };
 export function EntrySheet({ entry, isNew, onClose }: Props) {
   const { pressure } = useUnits();
   async function askThenDelete() {
-    const sure = await confirm({
-      title: t('logbook.entry.deleteQuestion'),
-      text: t('logbook.entry.deleteText', { day: writeDate(localDayOf(entry)), time: localClockOf(entry) }),
-      yes: t('common.delete'),
-      destructive: true,
+    const text = t('logbook.entry.deleteText', {
+      day: writeDate(localDayOf(entry)),
+      time: localClockOf(entry),
     });
-    if (!sure) return;
+    if (!(await confirmDelete(t('logbook.entry.deleteQuestion'), text))) return;
     await deleteEntry(entry.id);
     onClose();
   }

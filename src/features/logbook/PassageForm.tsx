@@ -1,4 +1,5 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
 import { t } from '../../i18n';
 import { MOST_CREW, type Passage } from '../../lib/logbook/passage';
 import { writePassage } from '../../services/db/logbook';
@@ -26,15 +27,22 @@ export function PassageForm({ passage, last }: { passage: Passage | null; last: 
     skipper: passage?.skipper ?? last?.skipper ?? ownerName ?? '',
     crew: (passage?.crew ?? []).map(({ name, role }) => ({ name, role: role ?? '' })),
   });
-  useLeaveGuard(form);
+  const [savedId, setSavedId] = useState<string>();
+  useLeaveGuard({ ...form, dirty: form.dirty && !savedId });
   const { crew } = form.values;
 
   const save = form.submit(async (plan) => {
-    if (!passage)
-      return navigation.dispatch(StackActions.replace('Passage', { id: await startPassage(plan) }));
-    await writePassage({ ...passage, ...plan });
-    navigation.goBack();
+    if (savedId) return;
+    if (passage) await writePassage({ ...passage, ...plan });
+    setSavedId(passage?.id ?? (await startPassage(plan)));
   });
+
+  // Not in `save` itself: a quick save can end before the guard has been drawn as lifted.
+  const isNew = !passage;
+  useEffect(() => {
+    if (savedId)
+      navigation.dispatch(isNew ? StackActions.replace('Passage', { id: savedId }) : StackActions.pop());
+  }, [savedId, isNew, navigation]);
 
   return (
     <Page

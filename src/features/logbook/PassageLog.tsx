@@ -1,12 +1,11 @@
+import dropRightWhile from 'lodash/dropRightWhile';
 import { useCallback, useMemo, useRef, useState } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
-import { useNow } from '../../hooks/useNow';
+import { useToday } from '../../hooks/useToday';
 import { t } from '../../i18n';
-import { dayOf, type Day } from '../../lib/calendar/day';
+import type { Day } from '../../lib/calendar/day';
 import { daysUnderWay, logByDay, type LogDay } from '../../lib/logbook/days';
 import type { LogEntry } from '../../lib/logbook/entry';
-import type { Passage } from '../../lib/logbook/passage';
-import { MINUTE_MS } from '../../lib/units/time';
 import { entryOn } from '../../services/logbook/entries';
 import { Page, pageColumn } from '../../ui/Page';
 import { Stack } from '../../ui/Stack';
@@ -18,6 +17,7 @@ import { LogButtons } from './LogButtons';
 import { NoteSheet } from './NoteSheet';
 import { PassageCard } from './PassageCard';
 import { PassageTools } from './PassageTools';
+import type { ShownLog } from './usePassageLog';
 
 type Line = LogDay<LogEntry> | LogEntry;
 type Writing = { entry: LogEntry; as: 'note' | 'missed' | 'correction' };
@@ -28,18 +28,16 @@ const DRAWN_SCREENS = 7;
 const keyOf = (line: Line) => ('day' in line ? line.day : line.id);
 
 /** A passage's entries by day, newest first; with no passage, those that belong to none. */
-export function PassageLog({ passage, entries }: { passage: Passage | null; entries: LogEntry[] }) {
+export function PassageLog({ passage, entries, complete, readOlder, dropOlder }: ShownLog) {
   const list = useRef<FlatList<Line>>(null);
   const [writing, setWriting] = useState<Writing>();
-  const today = dayOf(useNow(MINUTE_MS));
-  const lines = useMemo(
-    () =>
-      logByDay(entries, passage ? daysUnderWay(passage, today) : []).flatMap((day): Line[] => [
-        day,
-        ...day.entries,
-      ]),
-    [entries, passage, today],
-  );
+  const today = useToday();
+  const lines = useMemo(() => {
+    const days = logByDay(entries, passage ? daysUnderWay(passage, today) : []);
+    // A day that has yet to be read is not a day with no entry.
+    const known = complete ? days : dropRightWhile(days, (day) => !day.entries.length);
+    return known.flatMap((day): Line[] => [day, ...day.entries]);
+  }, [entries, complete, passage, today]);
 
   const passageId = passage?.id;
   const correct = useCallback((entry: LogEntry) => setWriting({ entry, as: 'correction' }), []);
@@ -47,7 +45,10 @@ export function PassageLog({ passage, entries }: { passage: Passage | null; entr
     (day: Day) => passageId && setWriting({ entry: entryOn(passageId, day), as: 'missed' }),
     [passageId],
   );
-  const showNewest = () => list.current?.scrollToOffset({ offset: 0, animated: false });
+  function showNewest() {
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+    dropOlder();
+  }
   const close = () => setWriting(undefined);
   const open = passage?.status === 'open';
 
@@ -72,6 +73,8 @@ export function PassageLog({ passage, entries }: { passage: Passage | null; entr
         data={lines}
         keyExtractor={keyOf}
         windowSize={DRAWN_SCREENS}
+        onEndReached={readOlder}
+        onEndReachedThreshold={DRAWN_SCREENS}
         contentContainerStyle={[pageColumn, styles.lines]}
         ListHeaderComponent={
           <Stack>

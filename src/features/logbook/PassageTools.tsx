@@ -3,19 +3,14 @@ import { t } from '../../i18n';
 import type { Passage } from '../../lib/logbook/passage';
 import { deletePassage } from '../../services/db/logbook';
 import { IconButton } from '../../ui/Button';
-import { confirm } from '../../ui/confirm';
+import { confirmDelete } from '../../ui/confirmDelete';
 import { writeRoute } from './wording';
 
 export function PassageTools({ passage }: { passage: Passage }) {
   const navigation = useNavigation();
   async function askThenDelete() {
-    const sure = await confirm({
-      title: t('logbook.passage.deleteQuestion'),
-      text: t('logbook.passage.deleteText', { route: writeRoute(passage) }),
-      yes: t('common.delete'),
-      destructive: true,
-    });
-    if (!sure) return;
+    const text = t('logbook.passage.deleteText', { route: writeRoute(passage) });
+    if (!(await confirmDelete(t('logbook.passage.deleteQuestion'), text))) return;
     await deletePassage(passage.id);
     navigation.goBack();
   }

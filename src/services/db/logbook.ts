@@ -1,5 +1,6 @@
 import type { LogEntry } from '../../lib/logbook/entry';
 import type { CrewMember, Passage } from '../../lib/logbook/passage';
+import { DAY_MS, MINUTE_MS } from '../../lib/units/time';
 import { put, read, write, type Sql } from './connection';
 
 type PassageRow = Omit<Passage, 'crew'> & { crew: string };
@@ -31,12 +32,21 @@ async function readOnePassage(clause: string, ...values: (string | null)[]): Pro
 export const readPassage = (id: string | null) => readOnePassage('WHERE id = ?', id);
 export const readLastPassage = () => readOnePassage(NEWEST_FIRST);
 
-/** Newest first. A null passage gives the entries that belong to none. */
-export const readEntries = (passageId: string | null) =>
+const LOCAL_DAY = `(t + utcOffsetMin * ${MINUTE_MS}) / ${DAY_MS}`;
+const ALL = 2 ** 31 - 1;
+
+/**
+ * Newest first, in whole days: as many as it takes to give more than `least` entries, or else all of them. A null
+ * passage gives the entries that belong to none.
+ */
+export const readEntries = (passageId: string | null, least = ALL) =>
   read((sql) =>
-    sql.getAllAsync<LogEntry>('SELECT * FROM logEntries WHERE passageId IS ? ORDER BY t DESC, rowid DESC', [
-      passageId,
-    ]),
+    sql.getAllAsync<LogEntry>(
+      `SELECT * FROM logEntries WHERE passageId IS ?1 AND ${LOCAL_DAY} >= ifnull(
+         (SELECT ${LOCAL_DAY} FROM logEntries WHERE passageId IS ?1 ORDER BY 1 DESC LIMIT 1 OFFSET ?2), ${LOCAL_DAY})
+       ORDER BY t DESC, rowid DESC`,
+      [passageId, least],
+    ),
   );
 
 export const writePassage = (passage: Passage) =>

@@ -9,9 +9,12 @@ import { ownPosition } from '../fixes/pipeline';
 import { isWaiting, record, recordInLog, retrySaving } from './record';
 import { mobState } from './state';
 
+let storedRead = false;
+
 /** MOB may have been tapped before this runs. Then one incident goes on, and the logbook keeps the other. */
 async function restore() {
   const stored = (await readOpenIncidents()).filter(({ id }) => !isWaiting(id));
+  storedRead = true;
   const open = uniqBy(compact([mobState.getState().incident, ...stored]), 'id');
   const incident = incidentInHand(open);
   mobState.setState({ incident });
@@ -37,5 +40,8 @@ export const mobDuty: Duty = {
     if (source !== 'practice') improveMark(fix);
     await retrySaving();
   },
-  onReturn: retrySaving,
+  async onReturn() {
+    await retrySaving();
+    if (!storedRead) await restore();
+  },
 };
