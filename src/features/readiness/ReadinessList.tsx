@@ -1,3 +1,5 @@
+import maxBy from 'lodash/maxBy';
+import sumBy from 'lodash/sumBy';
 import { useEffect } from 'react';
 import { Platform } from 'react-native';
 import { t } from '../../i18n';
@@ -5,6 +7,7 @@ import { writeClock, writeSpan } from '../../i18n/write';
 import { verdictOn } from '../../lib/alarms/readiness';
 import { showPosition } from '../../services/fixes/supply';
 import { useLoudness } from '../../store/alarms';
+import { useAnchor } from '../../store/anchor';
 import { useUnits } from '../../store/settings';
 import { RowCard } from '../../ui/Card';
 import { Icon } from '../../ui/Icon';
@@ -14,20 +17,21 @@ import { Stack } from '../../ui/Stack';
 import { Rehearsal } from './Rehearsal';
 import { withRemedy } from './remedies';
 import { useFindings } from './useFindings';
-import { useGaps } from './useGaps';
 import { wordsFor, writeShare } from './wording';
 
+const lengthMs = (gap: { t: number; untilT: number }) => gap.untilT - gap.t;
+
+/** Gaps are the best evidence of how this phone treats the watch. */
 function GapsNotice() {
-  const gaps = useGaps();
-  if (!gaps) return null;
-  const { count, totalMs, longest, news, note } = gaps;
+  const gaps = useAnchor((anchor) => anchor.events).filter((event) => event.kind === 'gap');
+  const longest = maxBy(gaps, lengthMs);
+  if (!longest) return null;
   const times = { from: writeClock(longest.t), until: writeClock(longest.untilT) };
   return (
     <Notice
-      tone={news ? 'caution' : 'accent'}
-      title={t('readiness.gap.title', { count, span: writeSpan(totalMs) })}
-      text={t(count === 1 ? 'readiness.gap.only' : 'readiness.gap.longest', times)}
-      action={news ? { label: t('readiness.gap.noted'), onPress: note } : undefined}
+      tone="caution"
+      title={t('readiness.gap.title', { count: gaps.length, span: writeSpan(sumBy(gaps, lengthMs)) })}
+      text={t(gaps.length === 1 ? 'readiness.gap.only' : 'readiness.gap.longest', times)}
     />
   );
 }

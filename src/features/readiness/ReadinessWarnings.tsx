@@ -1,35 +1,27 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { t } from '../../i18n';
-import { writeSpan } from '../../i18n/write';
 import type { Finding } from '../../lib/alarms/readiness';
-import { useAnchor } from '../../store/anchor';
 import { useUnits } from '../../store/settings';
 import { Chip } from '../../ui/Chip';
 import { Sheet } from '../../ui/Sheet';
 import { Stack } from '../../ui/Stack';
 import { ReadinessList } from './ReadinessList';
 import { useFindings } from './useFindings';
-import { useGaps } from './useGaps';
 import { wordsFor } from './wording';
 
 const MOST_CHIPS = 2;
 /** The watch's status line says this already. */
 const SAID_ELSEWHERE: Finding = 'gpsWeak';
-/** Practice needs no location, and leaves nothing with the OS. */
-const MATTERS_IN_PRACTICE: readonly Finding[] = ['untouched', 'soundFailed'];
 
 /** Chips for the corner of the chart, which open the list. Nothing when all is well. */
 export function ReadinessWarnings() {
   const [open, setOpen] = useState(false);
   const { circumstances, shortfalls } = useFindings();
-  const gaps = useGaps();
-  const practice = useAnchor((anchor) => anchor.session?.practice);
   const unit = useUnits().length;
   const labels = shortfalls
-    .filter((finding) => (practice ? MATTERS_IN_PRACTICE.includes(finding) : finding !== SAID_ELSEWHERE))
+    .filter((finding) => finding !== SAID_ELSEWHERE)
     .map((finding) => wordsFor(finding, circumstances, unit).title);
-  if (gaps?.news) labels.splice(1, 0, t('readiness.gap.chip', { span: writeSpan(gaps.totalMs) }));
   const hidden = labels.length - MOST_CHIPS;
   const shown = labels
     .slice(0, MOST_CHIPS)

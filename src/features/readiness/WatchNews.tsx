@@ -4,6 +4,7 @@ import { writeMoment } from '../../i18n/write';
 import { loudness } from '../../services/alarms/loudness';
 import { armWatch, raiseAnchor } from '../../services/anchor/commands';
 import { anchorState, hasLapsed, isRealWatch } from '../../services/anchor/state';
+import { speaker } from '../../services/device/speaker';
 import { useAnchor } from '../../store/anchor';
 import { Button } from '../../ui/Button';
 import { Sheet } from '../../ui/Sheet';
@@ -19,9 +20,15 @@ const sayWhenVolumeIsRaised = () =>
     toast(`${t('readiness.volumeRaised.title')}. ${text}`, { tone: 'accent' });
   });
 
-/** What the skipper must hear on whichever screen is open: a watch that has lapsed, a volume that was raised. */
+function sayIfSoundAwaitsTouch() {
+  if (isRealWatch(anchorState.getState()) && speaker.awaitsTouch())
+    toast(t('readiness.untouched.text'), { tone: 'danger' });
+}
+
+/** What the skipper must hear on whichever screen is open: a watch that has lapsed, and the state of the sound. */
 export function WatchNews() {
   useEffect(() => sayWhenVolumeIsRaised(), []);
+  useEffect(() => sayIfSoundAwaitsTouch(), []);
   const session = useAnchor((anchor) => (hasLapsed(anchor.session) ? anchor.session : null));
   const watchedT = useAnchor((anchor) => session && anchor.watchedT);
   const [closed, setClosed] = useState(false);

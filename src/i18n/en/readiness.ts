@@ -109,11 +109,9 @@ export const readiness = {
     cancel: 'Cancel the rehearsal',
   },
   gap: {
-    chip: 'Unwatched {{span}}',
     title: { one: 'Unwatched for {{span}}', other: 'Unwatched {{count}} times, {{span}} in all' },
     only: 'From {{from}} to {{until}} the watch had no position.',
     longest: 'The longest was from {{from}} to {{until}}.',
-    noted: 'Noted',
   },
   lapsed: {
     title: 'The anchor watch stopped',
