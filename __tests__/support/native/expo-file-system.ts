@@ -1,5 +1,5 @@
 import fs from 'node:fs';
-import { dirname, join } from 'node:path';
+import { basename, dirname, join } from 'node:path';
 import { fileURLToPath, pathToFileURL } from 'node:url';
 import { phone, phoneFolder } from '../phone';
 
@@ -11,6 +11,9 @@ class Entry {
   }
   get uri() {
     return pathToFileURL(this.path).href;
+  }
+  get name() {
+    return basename(this.path);
   }
   get parentDirectory() {
     return new Directory(dirname(this.path));
@@ -28,6 +31,11 @@ export class Directory extends Entry {
     if (!(idempotent && this.exists)) fs.mkdirSync(this.path, { recursive: intermediates });
     return this;
   }
+  list() {
+    return fs
+      .readdirSync(this.path, { withFileTypes: true })
+      .map((entry) => new (entry.isDirectory() ? Directory : File)(this.path, entry.name));
+  }
 }
 
 function checkSpace() {
@@ -41,9 +49,9 @@ export class File extends Entry {
   get size() {
     return fs.statSync(this.path).size;
   }
-  write(content) {
+  write(content, { append } = {}) {
     checkSpace();
-    fs.writeFileSync(this.path, content);
+    fs.writeFileSync(this.path, content, { flag: append ? 'a' : 'w' });
   }
   async copy(to, { overwrite } = {}) {
     checkSpace();

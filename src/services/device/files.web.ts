@@ -40,10 +40,25 @@ async function objectUrlOf(path: string) {
   return url;
 }
 
+async function namesOfFolders(path: string) {
+  const { folder, name } = await locate(path, false);
+  const names = [];
+  for await (const entry of (await folder.getDirectoryHandle(name)).values())
+    if (entry.kind === 'directory') names.push(entry.name);
+  return names;
+}
+
 export const files: Files = {
   write: (path, bytes) => store(path, new Blob([bytes as BlobPart])),
+  async writeInParts(path, fill) {
+    const parts: Blob[] = [];
+    await fill((text) => parts.push(new Blob([text])));
+    await store(path, new Blob(parts));
+  },
   copyIn: async (pickedUri, path) => store(path, await (await fetch(pickedUri)).blob()),
   uriOf: async (path) => objectUrls.get(path) ?? objectUrlOf(path).catch(unlessMissing),
+  folderUri: () => null,
+  foldersIn: async (path) => (await namesOfFolders(path).catch(unlessMissing)) ?? [],
   async remove(path) {
     forget(path);
     await locate(path, false)

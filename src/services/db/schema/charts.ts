@@ -1,1 +1,11 @@
-export const CHARTS_TABLES = '';
+export const CHARTS_TABLES = `
+  CREATE TABLE tracks (
+    id TEXT PRIMARY KEY, name TEXT NOT NULL, startedAt INTEGER NOT NULL, endedAt INTEGER,
+    distanceNm REAL NOT NULL, state TEXT NOT NULL
+  );
+  CREATE TABLE trackLines (trackId TEXT PRIMARY KEY REFERENCES tracks ON DELETE CASCADE, json TEXT NOT NULL);
+  CREATE TABLE deletedTracks (id TEXT PRIMARY KEY);
+  CREATE TABLE tileAddresses (layer TEXT PRIMARY KEY, url TEXT NOT NULL, credit TEXT NOT NULL);
+  CREATE TABLE chartAreas (id TEXT PRIMARY KEY, createdAt INTEGER NOT NULL, json TEXT NOT NULL);
+  CREATE TABLE viewedTiles (path TEXT PRIMARY KEY, freshUntil INTEGER NOT NULL, blank INTEGER NOT NULL);
+`;
