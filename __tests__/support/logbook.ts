@@ -17,8 +17,6 @@ export function rowsOf(table) {
   return values.map((row) => Object.fromEntries(columns.map((column, i) => [column, row[i]])));
 }
 
-export const refuseWrites = (refused) => database().exec(`PRAGMA query_only = ${refused}`);
-
 /** From the logbook's list; it ends on the new passage. */
 export async function startPassage({ from = 'Brest', to = 'Falmouth' } = {}) {
   await tap('New passage');

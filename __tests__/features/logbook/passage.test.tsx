@@ -1,8 +1,8 @@
 import { parse } from 'papaparse';
 import { fire, giveFix, launch, nextFix, screen, setAppState, tap, type, wait } from '../../support/app';
-import { database, refuseWrites, rowsOf, startPassage } from '../../support/logbook';
+import { database, rowsOf, startPassage } from '../../support/logbook';
 import { sensors } from '../../support/native/expo-sensors';
-import { phone } from '../../support/phone';
+import { fillDisk, mendCalls, phone } from '../../support/phone';
 
 async function openNewPassage() {
   await launch();
@@ -126,10 +126,11 @@ test('editing changes only what was retyped, survives a failed save, and is expo
   await type(/^Time/, 'noonish');
   expect(screen.getByText('Type a time, such as 14:05.')).toBeTruthy();
   await type(/^Time/, new Date(logged.t).toTimeString().slice(0, 5));
-  refuseWrites(true);
+  fillDisk();
   await tap('Save');
-  expect(screen.getByText(/That did not work/)).toBeTruthy();
-  refuseWrites(false);
+  expect(screen.getByText(/storage is full/)).toBeTruthy();
+  mendCalls();
+  phone.freeBytes = 1e9;
   await tap('Save');
   expect(rowsOf('logEntries')).toEqual([{ ...logged, note }]);
 

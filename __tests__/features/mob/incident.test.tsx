@@ -1,6 +1,6 @@
 import { giveFix, killApp, launch, nextFix, screen, setAppState, settle, tap, wait } from '../../support/app';
-import { database, holdSmallPhone, MOB, refuseWrites, rowsOf, startPassage } from '../../support/logbook';
-import { loopsPlaying, phone } from '../../support/phone';
+import { database, holdSmallPhone, MOB, rowsOf, startPassage } from '../../support/logbook';
+import { fillDisk, loopsPlaying, mendCalls, phone } from '../../support/phone';
 
 const PUT_AWAY = /^Use other screens/;
 const isOpen = () => !!screen.queryByLabelText('Man overboard');
@@ -88,7 +88,7 @@ test('with location denied it opens, gives placeholders, and marks the first fix
   expect(screen.getByText('47°30.000′N 002°54.000′W')).toBeTruthy();
 });
 
-test('an old fix is marked with its age, is no measure of distance, and a practice fix never replaces it', async () => {
+test('an old fix shows its age, and gives way to a real fix nearer the tap, never a practice one', async () => {
   await launchOnPhone();
   await giveFix();
   await wait(120);
@@ -97,6 +97,11 @@ test('an old fix is marked with its age, is no measure of distance, and a practi
   await settle(() => require('../../../src/services/mob/duty').mobDuty.onFix(practiceFix, 'practice'));
   expect(screen.getByText('The position is from an old fix, taken 2 min before the tap.')).toBeTruthy();
   expect(screen.getByLabelText('Distance – m')).toBeTruthy();
+
+  await nextFix({ metres: 400 });
+  await nextFix({ metres: 415 });
+  expect(screen.getByText('The position is from the first fix, taken 5 s after the tap.')).toBeTruthy();
+  expect(screen.getByLabelText('Distance 15 m')).toBeTruthy();
 });
 
 test('a ringing alarm can be answered without leaving the incident', async () => {
@@ -114,7 +119,7 @@ test('with storage hung and then full, it works from memory and is saved once st
   await giveFix();
   const { read } = require('../../../src/services/db/connection');
   read(() => new Promise(() => {})).catch(() => {});
-  refuseWrites(true);
+  fillDisk();
   await tap(MOB);
   await nextFix({ metres: 25 });
   expect(screen.getByLabelText('Distance 25 m')).toBeTruthy();
@@ -124,7 +129,7 @@ test('with storage hung and then full, it works from memory and is saved once st
   expect(isOpen()).toBe(false);
   expect(screen.getByText(/could not be saved/)).toBeTruthy();
 
-  refuseWrites(false);
+  mendCalls();
   await nextFix();
   expect(rowsOf('logEntries')).toMatchObject([{ kind: 'mob', lat: expect.closeTo(47.5, 7) }]);
 });

@@ -36,7 +36,7 @@ export function withFix(incident: Incident, fix: Fix): Incident {
   return best === mark ? incident : { ...incident, mark: best };
 }
 
-export type MarkTiming = 'atTap' | 'before' | 'after';
+type MarkTiming = 'atTap' | 'before' | 'after';
 
 export function markTiming(mark: Fix, tapT: number): MarkTiming {
   if (mark.t > tapT) return 'after';

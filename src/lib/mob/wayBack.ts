@@ -4,7 +4,7 @@ import { bearingTo, metresBetween } from '../geo/sphere';
 /** Closer than this, a bearing is only GPS wander. */
 const ALONGSIDE_M = 3;
 
-export type WayBack = { distanceM: number; bearingDeg: number | null };
+type WayBack = { distanceM: number; bearingDeg: number | null };
 
 export function wayBack(boat: Fix, mark: Fix): WayBack {
   const distanceM = metresBetween(boat, mark);
