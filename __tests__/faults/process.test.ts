@@ -121,6 +121,10 @@ describe.each(BOTH)('on %s', (os) => {
     ['its task', () => (phone.location.task = null)],
     ['its notifications', () => phone.notifications.pending.clear()],
     ['its stored alarms', () => stored("DELETE FROM runningState WHERE name LIKE 'alarm.%'")],
+    [
+      'the sense of what it has learnt',
+      () => stored(`UPDATE runningState SET json = json_set(json, '$.swing', 1) WHERE name = 'anchorWatch'`),
+    ],
     ['the sense of its stored state', () => stored("UPDATE runningState SET json = '{oops'")],
   ])('a watch that has lost %s is repaired at launch', async (_, lose) => {
     killApp();

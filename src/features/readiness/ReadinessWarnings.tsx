@@ -11,6 +11,8 @@ import { useFindings } from './useFindings';
 import { wordsFor } from './wording';
 
 const MOST_CHIPS = 2;
+/** The rest are only counted after the first, since on a small phone a second chip covers part of the circle. */
+const ALWAYS_NAMED = /^(notifications|background)/;
 /** The watch's status line says this already. */
 const SAID_ELSEWHERE: Finding = 'gpsWeak';
 
@@ -19,15 +21,13 @@ export function ReadinessWarnings() {
   const [open, setOpen] = useState(false);
   const { circumstances, shortfalls } = useFindings();
   const unit = useUnits().length;
-  const labels = shortfalls
-    .filter((finding) => finding !== SAID_ELSEWHERE)
-    .map((finding) => wordsFor(finding, circumstances, unit).title);
-  const hidden = labels.length - MOST_CHIPS;
-  const shown = labels
-    .slice(0, MOST_CHIPS)
-    .map((label, i) =>
-      hidden > 0 && i === MOST_CHIPS - 1 ? t('readiness.andMore', { label, count: hidden }) : label,
-    );
+  const warnings = shortfalls.filter((finding) => finding !== SAID_ELSEWHERE);
+  const named = warnings.filter((finding, i) => i === 0 || ALWAYS_NAMED.test(finding)).slice(0, MOST_CHIPS);
+  const count = warnings.length - named.length;
+  const shown = named.map((finding, i) => {
+    const label = wordsFor(finding, circumstances, unit).title;
+    return count > 0 && i === named.length - 1 ? t('readiness.andMore', { label, count }) : label;
+  });
   return (
     <>
       {shown.length > 0 && (

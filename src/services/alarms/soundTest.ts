@@ -7,10 +7,10 @@ import { alarmBoard, setAlarm } from './alarms';
 export const REHEARSAL_DELAY_MS = 10 * SECOND_MS;
 
 /** Rings a real alarm by the real routes, until it is answered. */
-export async function testSound(sound: Sound, delayMs = 0) {
-  await setAlarm({ kind: 'rehearsal', sound }, Date.now() + delayMs);
-  if (delayMs) await refreshFixSupply();
-}
+export const testSound = (sound: Sound, delayMs = 0) =>
+  setAlarm({ kind: 'rehearsal', sound }, Date.now() + delayMs);
+
+alarmBoard.subscribe((now, before) => !now.rehearsal !== !before.rehearsal && void refreshFixSupply());
 
 /** Location is what keeps the app awake in a locked phone, so a true rehearsal has it running. */
 export const rehearsalDuty: Duty = {

@@ -3,11 +3,13 @@ import { swingRadiusM, type Ground } from '../../lib/anchor/ground';
 import { groundOf, type AnchorEvent, type AnchorSession } from '../../lib/anchor/session';
 import { adjustWatch, beginWatch } from '../../lib/anchor/watch';
 import { LOST_MS } from '../../lib/fix/fix';
+import type { Settings } from '../../lib/settings/settings';
 import { endAlarms, retuneAlarm, setAlarm } from '../alarms/alarms';
 import { readySound } from '../alarms/routes';
 import { gps } from '../device/gps';
 import { refreshFixSupply } from '../fixes/supply';
 import { newId } from '../newId';
+import { within } from '../queue';
 import { storageState } from '../restore';
 import { changeSettings, settings } from '../settings';
 import { putSpare } from '../spareState';
@@ -15,6 +17,8 @@ import { RAISED_STATE_NAME, saveWatch, type Raised } from './saving';
 import { alarmsOf, anchorState, gapUntil, hasLapsed, NOT_ANCHORED, REMINDER_MS, WATCH_ALARMS } from './state';
 
 // Each command takes effect in memory before it waits for anything, and none fails because storage does.
+
+const SETTINGS_LIMIT_MS = 2000;
 
 /** The numbers as the skipper gave them; `soundedAt` as in `AnchorSession`. */
 export type Plan = Ground & { soundedAt: number | null };
@@ -37,6 +41,8 @@ function saveEnd(session: AnchorSession) {
   const endedAt = (hasLapsed(session) && state.watchedT) || Date.now();
   return saveWatch({ ...session, state: 'ended', endedAt }, { events: gapUntil(state, endedAt) });
 }
+
+const remember = (change: Partial<Settings>) => within(SETTINGS_LIMIT_MS, changeSettings(change));
 
 const remind = (session: AnchorSession) => setAlarm(alarmsOf(session).unarmed, Date.now() + REMINDER_MS);
 
@@ -76,7 +82,7 @@ export async function armWatch(plan: Plan, practiceSinceT?: number) {
     endAlarms('unarmed'),
     readySound(session.alarmSound),
     saveWatch(session, { events: gap }),
-    !session.practice && changeSettings({ lastTackle: { rodeM, depthM, bowHeightM, lengthM, marginM } }),
+    !session.practice && remember({ lastTackle: { rodeM, depthM, bowHeightM, lengthM, marginM } }),
   ]);
 }
 
@@ -104,7 +110,7 @@ export async function chooseAlarmSound(alarmSound: AlarmSound) {
   await Promise.allSettled([
     ...alarms.map(retuneAlarm),
     session && saveWatch(session),
-    changeSettings({ alarmSound }),
+    remember({ alarmSound }),
   ]);
 }
 

@@ -25,10 +25,20 @@ async function reportDrift() {
   ]);
 }
 
+/** If what the watch has learnt from the trail cannot be used, it is forgotten: the drift rule must go on. */
+function step(session: AnchorSession, watch: Watch, fix: Fix) {
+  const options = settings.getState();
+  try {
+    return stepWatch(session, watch, fix, options);
+  } catch {
+    return stepWatch(session, { ...watch, swing: null }, fix, options);
+  }
+}
+
 async function judge(before: AnchorSession, watchBefore: Watch, fix: Fix) {
   const state = anchorState.getState();
-  const { earlyWarning, ignoreJumps } = settings.getState();
-  const { watch, alerts } = stepWatch(before, watchBefore, fix, { ignoreJumps });
+  const { earlyWarning } = settings.getState();
+  const { watch, alerts } = step(before, watchBefore, fix);
   if (watch === watchBefore) return;
   const judged = watch.usableT === fix.t;
   // A late fix feeds the trail and the drift rule, but nobody was watching when it was taken.
@@ -42,7 +52,10 @@ async function judge(before: AnchorSession, watchBefore: Watch, fix: Fix) {
   const session: AnchorSession = {
     ...before,
     state: watch.drift.dragging || watch.drift.inSector ? 'alarming' : 'watching',
-    furthestM: Math.max(before.furthestM, judged ? metresBetween(anchorOf(before), fix) : 0),
+    furthestM: Math.max(
+      before.furthestM,
+      judged && !watch.withheld ? metresBetween(anchorOf(before), fix) : 0,
+    ),
   };
   anchorState.setState({
     session,
