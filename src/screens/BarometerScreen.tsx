@@ -6,6 +6,7 @@ import { ReadingSheet } from '../features/barometer/ReadingSheet';
 import { SensorNotice } from '../features/barometer/SensorNotice';
 import { StormBanner } from '../features/barometer/StormBanner';
 import { StormWatch } from '../features/barometer/StormWatch';
+import { NotificationsNotice } from '../features/readiness/NotificationsNotice';
 import { useRecords } from '../hooks/useRecords';
 import { t } from '../i18n';
 import { loadPressureHistory } from '../services/db/barometer';
@@ -26,6 +27,7 @@ export function BarometerScreen() {
       <PressureDials />
       {readings && <PressureGraph readings={readings} />}
       {access !== 'none' && <StormWatch reading={sensorReads} />}
+      <NotificationsNotice />
       {readings && <HandReadings readings={readings} />}
       {entering && <ReadingSheet onClose={() => setEntering(false)} />}
     </Page>

@@ -1,4 +1,5 @@
 import { Platform } from 'react-native';
+import { NotificationsNotice } from '../features/readiness/NotificationsNotice';
 import { Countdown } from '../features/timer/Countdown';
 import { TimerControls } from '../features/timer/TimerControls';
 import { useWatchTimer } from '../features/timer/useWatchTimer';
@@ -14,6 +15,7 @@ export function WatchTimerScreen() {
   const limit = Platform.OS === 'ios' || Platform.OS === 'web' ? Platform.OS : 'android';
   return (
     <Page title={t('timer.title')} footer={<TimerControls state={timer.state} />}>
+      <NotificationsNotice />
       <Countdown timer={timer} />
       <Choice
         label={t('timer.preset')}

@@ -7,7 +7,7 @@ import { deleteReading } from '../../services/barometer/readings';
 import { useUnits } from '../../store/settings';
 import { Button, IconButton } from '../../ui/Button';
 import { Heading, RowCard } from '../../ui/Card';
-import { confirm } from '../../ui/confirm';
+import { confirmDelete } from '../../ui/confirmDelete';
 import { Row } from '../../ui/Row';
 
 const ROWS_AT_A_TIME = 6;
@@ -20,8 +20,7 @@ export function HandReadings({ readings }: { readings: PressureReading[] }) {
   if (!entered.length) return null;
 
   async function remove(reading: PressureReading) {
-    const question = { title: t('barometer.entry.deleteTitle'), text: writeReading(reading, unit) };
-    if (await confirm({ ...question, yes: t('common.delete'), destructive: true }))
+    if (await confirmDelete(t('barometer.entry.deleteTitle'), writeReading(reading, unit)))
       await deleteReading(reading);
   }
   return (

@@ -77,6 +77,9 @@ function Trace({ readings, windowH }: { readings: PressureReading[]; windowH: Wi
         yTicks={roundTicks(plot.y, 4, (value) => writeNumber(value, unit === 'hPa' ? 0 : 2))}
         scrub={{ at: touchedT, reading: caption, onScrub: setTouchedT }}
         {...plot}
+        marks={
+          touched ? [...plot.marks, { x: touched.t, y: inUnit(touched.hPa, unit), ink: 'text' }] : plot.marks
+        }
       />
     </Stack>
   );

@@ -1,4 +1,4 @@
-import { notifier } from '../device/notifier';
+import { askForNotifications } from '../alarms/survey';
 import { askForLocation, refreshFixSupply } from '../fixes/supply';
 import { changeSettings } from '../settings';
 
@@ -6,6 +6,6 @@ import { changeSettings } from '../settings';
 export async function setStormWatch(stormWatch: boolean) {
   await changeSettings({ stormWatch });
   if (!stormWatch) return refreshFixSupply();
-  await notifier.ask();
   await askForLocation();
+  await askForNotifications();
 }

@@ -1,6 +1,7 @@
 import { timerAt, type PresetMin } from '../../lib/timer/watchTimer';
 import { MINUTE_MS } from '../../lib/units/time';
 import { alarmBoard, endAlarms, setAlarm } from '../alarms/alarms';
+import { askForNotifications } from '../alarms/survey';
 import { notifier } from '../device/notifier';
 import { settings } from '../settings';
 import { timerDial, turnDial } from './state';
@@ -29,7 +30,7 @@ export async function startTimer() {
   const { endsAt, leftMs } = timerNow();
   if (endsAt) return;
   await ringAt(Date.now() + leftMs);
-  if ((await notifier.access()) === 'unasked') void notifier.ask().then(rescheduleTimer);
+  if ((await notifier.access()) === 'unasked') void askForNotifications().then(rescheduleTimer);
 }
 
 export async function pauseTimer() {
@@ -40,8 +41,8 @@ export async function pauseTimer() {
 }
 
 export async function stopTimer() {
-  if (timerDial.getState().pausedLeftMs !== null) await turnDial({ pausedLeftMs: null });
   await endAlarms('timer');
+  if (timerDial.getState().pausedLeftMs !== null) await turnDial({ pausedLeftMs: null });
 }
 
 /** A running timer starts again at the new length. */
