@@ -39,7 +39,7 @@ test('a storm watch reads on with the phone locked and the app killed, and stops
   async function tenMinutesOn(hPa) {
     await wait(590);
     sensors().pressureHpa = hPa;
-    for (const _ of [1, 2]) await giveFix({ accuracy: 80 }).then(() => wait(5));
+    for (let fix = 0; fix < 2; fix++) await giveFix({ accuracy: 80 }).then(() => wait(5));
   }
   await setAppState('background');
   await tenMinutesOn(1014);

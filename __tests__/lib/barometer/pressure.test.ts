@@ -62,7 +62,11 @@ describe('the storm rule', () => {
     ['a slow fall', every(60, [1015, 1014.1, 1013.2, 1012.3, 1011.4, 1010.5]), []],
     ['a drop across a night with no readings', [at(0, 1015), at(480, 1005)], []],
     ['a ship’s barometer that reads lower than the phone', [at(0, 1015), at(180, 1008, 'manual')], []],
-    ['a fall that hovers round the threshold', every(180, [1015, 1012, 1009.2, 1006, 1004.5, 1003, 999]), [180]],
+    [
+      'a fall that hovers round the threshold',
+      every(180, [1015, 1012, 1009.2, 1006, 1004.5, 1003, 999]),
+      [180],
+    ],
     ['a fall that ends, and a new one', every(180, [1015, 1012, 1010.6, 1007]), [180, 540]],
   ])('%s', (_, readings, minutes) => expect(warningsIn(readings)).toEqual(minutes));
 
@@ -99,7 +103,10 @@ describe('the storm rule', () => {
   const walks = (stepTenths) =>
     fc.array(stepTenths, { minLength: 20, maxLength: 60 }).map((steps) => {
       let tenths = 10_150;
-      return every(10, steps.map((step) => (tenths += step) / 10));
+      return every(
+        10,
+        steps.map((step) => (tenths += step) / 10),
+      );
     });
 
   test('any drop of the threshold in exactly 3 h shows a warning, and has been announced', () => {
@@ -127,7 +134,14 @@ test('a burst gives its median, without what cannot be a pressure', () => {
 });
 
 test('a trace bridges one missed reading, breaks at two, and never joins sensor to hand', () => {
-  const readings = [at(0, 1), at(20, 2), at(25, 3, 'manual'), at(50, 4), at(235, 5, 'manual'), at(446, 6, 'manual')];
+  const readings = [
+    at(0, 1),
+    at(20, 2),
+    at(25, 3, 'manual'),
+    at(50, 4),
+    at(235, 5, 'manual'),
+    at(446, 6, 'manual'),
+  ];
   expect(tracesOf(readings).map((run) => run.map(({ hPa }) => hPa))).toEqual([[1, 2], [4], [3, 5], [6]]);
 });
 

@@ -18,6 +18,7 @@ test.each([
   ['１４：３０', 14, 30],
 ])('reads "%s"', (typed, hours, minutes) => expect(readClock(typed)).toEqual({ hours, minutes }));
 
-test.each(['', '24:00', '12:60', '9:5', '13 pm', '0 am', '-1', '14300', 'noon', '⚓'])('refuses "%s"', (typed) =>
-  expect(readClock(typed)).toBeNull(),
+test.each(['', '24:00', '12:60', '9:5', '13 pm', '0 am', '-1', '14300', 'noon', '⚓'])(
+  'refuses "%s"',
+  (typed) => expect(readClock(typed)).toBeNull(),
 );
