@@ -12,6 +12,8 @@ test('a fresh install opens on Home with empty states and the MOB button, and no
   expect(screen.getByLabelText('COG – true')).toBeTruthy();
   expect(screen.getByText('0 overdue')).toBeTruthy();
   expect(screen.getByText(/^Add expiry dates and tasks/)).toBeTruthy();
+  expect(screen.getByText(/^No pressure sensor/)).toBeTruthy();
+  expect(screen.getByText(/^Choose a port/)).toBeTruthy();
   expect(screen.getByText('Tell the app about your boat')).toBeTruthy();
 
   await tap('Safety gear');

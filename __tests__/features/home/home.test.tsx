@@ -44,3 +44,29 @@ test('the lookout notice goes for good once it is understood, and night mode is 
   expect(screen.queryByText(/not a substitute for a lookout/)).toBeNull();
   expect(screen.getByRole('button', { name: 'Turn night mode off' })).toBeTruthy();
 });
+
+test('every tile on Home and every row under More opens a screen', async () => {
+  await launch();
+  for (const name of [
+    'Tides',
+    'Watch timer',
+    'Barometer',
+    'Safety gear',
+    'Maintenance',
+    'Boat profile',
+    'Settings',
+  ]) {
+    await tap(name, 'button');
+    await tap('Back');
+  }
+  for (const name of ['Chart', 'Logbook']) {
+    await tap(name, 'button');
+    expect(screen.getByRole('tab', { name, selected: true })).toBeTruthy();
+    await tap('Home', 'tab');
+  }
+  await tap('More', 'tab');
+  for (const name of ['Past anchorages', 'Tracks', 'Chart areas', 'Chart sources']) {
+    await tap(name, 'button');
+    await tap('Back');
+  }
+});
