@@ -27,6 +27,6 @@ export function useWayTo() {
     icon: ICONS[name],
     label: t(`home.module.${name}.name`),
     summary: t(`home.module.${name}.about`),
-    onPress: () => navigation.navigate(name as never),
+    onPress: () => navigation.navigate(name),
   });
 }
