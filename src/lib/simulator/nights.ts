@@ -29,7 +29,7 @@ export const VARIATIONS = [
 ] as const;
 export type Variation = (typeof VARIATIONS)[number];
 
-type Script = { drags: boolean; variation?: Variation; nightS?: number };
+type Script = { drags: boolean; variation?: Variation; nightS?: number; dragMs?: number };
 /** For scoring only. `draggedM` has one entry for each step, and `anchor` is where it was set. */
 export type Truth = { anchor: LatLon; dragS: number | null; draggedM: number[] };
 
@@ -107,7 +107,8 @@ export function simulateNight(seed: number, script: Script): { night: Night; tru
   const boat = createBoat(dice, rollHull(dice, variation, tackle), weather.at(0));
   const berth = createBerth(dice, variation, tackle.lengthM);
   const report = createReceiver(dice, rollReceiver(dice, variation), anchor);
-  const [dragS, dragMs] = [weather.squallS + dice.between(500, 2400), dice.across(0.02, 0.6)];
+  const [dragS, rolledMs] = [weather.squallS + dice.between(500, 2400), dice.across(0.02, 0.6)];
+  const { dragMs = rolledMs } = script;
 
   const phone = boat.placeOf(berth());
   const firstFix = { t: 0, ...report(0, phone) };

@@ -15,12 +15,17 @@ const LEAST_LEAP_M = 5;
 const LEAP_IN_SURPRISES = 3.5;
 /** The receiver's roughness is averaged over some three minutes of fixes. */
 const ROUGHNESS_GAIN = 0.03;
-/** Past one fix and a half she has had time to gather way unseen: a knot, or half again her stated speed. */
-const UNSEEN = { afterS: 7.5, leastMs: 0.5, ofStated: 1.5, unstatedMs: 5 };
+/**
+ * Past one fix and a half she has had time to gather way unseen: a knot, or half again her stated speed,
+ * or when none is stated, all that a fast motor boat can do.
+ */
+const UNSEEN = { afterS: 7.5, leastMs: 0.5, ofStated: 1.5, unstatedMs: 20 };
 /** A jump is over when no more than this share of it is left. */
 const LEFT_OF_A_JUMP = 0.4;
-/** A jump goes out and stays or returns. Only a boat under way keeps going, at over a knot for three fixes. */
-const UNDER_WAY = { speedMs: 0.7, forS: 14 };
+/** A jump goes out and stays or returns. Only a boat under way keeps going, at over a knot. */
+const UNDER_WAY_MS = 0.7;
+/** She is believed before the next fix would make her run longer than 15 s, give or take a late fix. */
+const LONGEST_DOUBTED_RUN_S = 17;
 
 type Jump = {
   sinceT: number;
@@ -66,9 +71,10 @@ function followJump(jump: Jump, last: Jumps['last'], seen: Sighting, leap: Offse
   if (lasted && !leap) return null;
 
   const elapsedS = secondsBetween(last, seen);
-  const running = awayM - lengthOf(minus(last.at, jump.from)) >= UNDER_WAY.speedMs * elapsedS;
+  const running = awayM - lengthOf(minus(last.at, jump.from)) >= UNDER_WAY_MS * elapsedS;
   const runningS = running ? jump.runningS + elapsedS : 0;
-  return { ...jump, error, peakM, runningS, believed: jump.believed || lasted || runningS >= UNDER_WAY.forS };
+  const underWay = running && runningS + elapsedS > LONGEST_DOUBTED_RUN_S;
+  return { ...jump, error, peakM, runningS, believed: jump.believed || lasted || underWay };
 }
 
 export function stepJumps(jumps: Jumps, seen: Sighting): Jumps {
@@ -86,7 +92,7 @@ export function stepJumps(jumps: Jumps, seen: Sighting): Jumps {
   const ordinary = !leap && elapsedS < UNSEEN.afterS;
   return {
     last: { t, at },
-    way: leap && !jump?.believed ? way : scaled(step, 1 / elapsedS),
+    way: leap && !jump?.believed ? (jump ? way : NO_OFFSET) : scaled(step, 1 / elapsedS),
     roughnessM2: ordinary ? roughnessM2 + ROUGHNESS_GAIN * (surpriseM ** 2 - roughnessM2) : roughnessM2,
     jump,
   };

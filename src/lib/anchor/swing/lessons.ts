@@ -2,7 +2,7 @@
 // minutes old, so that the start of a drag is judged by how she lay before it.
 import { lengthOf, minus, NO_OFFSET, plus, scaled } from '../../geo/plane';
 import type { Offset } from '../../geo/sphere';
-import { MINUTE_MS, SECOND_MS } from '../../units/time';
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../../units/time';
 import type { Tackle } from '../ground';
 import { anchorDoubtM, learnCircle, rangeM, statedCircle, type Circle } from './circle';
 import { secondsBetween } from './sighting';
@@ -15,6 +15,9 @@ const LEARNING_DELAY_MS = 6 * MINUTE_MS;
 const CRUMBS_REMEMBERED = 12;
 /** Her pace is taken over two minutes each side of a crumb, about one whole sheer. */
 const CRUMBS_EACH_SIDE = 4;
+
+/** Her circle is kept as it was at each of the last three hours, to show up a creep of a few metres an hour. */
+const ELDERS = { everyMs: HOUR_MS, kept: 3 };
 
 /** Phones state about two standard deviations. That is worth ten minutes of crumbs, and six hours are kept. */
 const STATED = { wanderShare: 0.5, worthCrumbs: 20, mostCrumbs: 720 };
@@ -36,6 +39,7 @@ export type Lessons = {
   waiting: Crumb[];
   learned: Crumb[];
   circle: Circle;
+  elders: { t: number; circle: Circle }[];
   /** Running means over `crumbs` crumbs: wander squared over stated accuracy squared, and the trail's extent. */
   crumbs: number;
   wanderRatio: number;
@@ -47,6 +51,7 @@ export const beginLessons = (tackle: Tackle, accuracyM: number): Lessons => ({
   waiting: [],
   learned: [],
   circle: statedCircle(tackle, STATED.wanderShare * accuracyM),
+  elders: [],
   crumbs: 0,
   wanderRatio: STATED.wanderShare ** 2,
   middle: NO_OFFSET,
@@ -81,7 +86,7 @@ function learnWander({ learned, circle, crumbs, wanderRatio }: Lessons, crumb: C
 }
 
 function learnFrom(lessons: Lessons, tackle: Tackle, crumb: Crumb): Lessons {
-  const { learned, waiting, middle, spreadM2 } = lessons;
+  const { learned, waiting, elders, middle, spreadM2 } = lessons;
   const previous = learned.at(-1) ?? crumb;
   const circle = learnCircle(lessons.circle, tackle, {
     at: crumb.at,
@@ -91,11 +96,13 @@ function learnFrom(lessons: Lessons, tackle: Tackle, crumb: Crumb): Lessons {
     wanderM: wanderOf(lessons, crumb.accuracyM),
   });
   const crumbs = Math.min(STATED.mostCrumbs, lessons.crumbs + 1);
+  const elderDue = crumb.t - (elders.at(-1)?.t ?? -Infinity) >= ELDERS.everyMs;
   const fromMiddle = minus(crumb.at, middle);
   return {
     waiting: waiting.slice(1),
     learned: [...learned, crumb].slice(-CRUMBS_REMEMBERED),
     circle,
+    elders: elderDue ? [...elders, { t: crumb.t, circle }].slice(-ELDERS.kept) : elders,
     crumbs,
     wanderRatio: learnWander(lessons, crumb),
     middle: plus(middle, scaled(fromMiddle, 1 / crumbs)),
@@ -117,6 +124,7 @@ export function stepLessons(lessons: Lessons, tackle: Tackle, crumb: Crumb, trus
 export const withCircle = (lessons: Lessons, circle: Circle): Lessons => ({
   ...lessons,
   circle,
+  elders: [],
   waiting: [],
   learned: [],
 });

@@ -2,6 +2,7 @@
 // positions. Dead reckoning between fixes therefore tells some of that wander from the boat's own movement.
 import { lengthOf, minus, noLongerThan, NO_OFFSET, plus, scaled, toward } from '../../geo/plane';
 import type { Offset } from '../../geo/sphere';
+import { LONGEST_JUMP_MS } from './jumps';
 import { LONGEST_TRACED_S, secondsBetween, type Sighting } from './sighting';
 
 /** Errors of position change as the satellites move and the reflections with them: over a few minutes. */
@@ -18,8 +19,8 @@ const ACCURACY_MEMORY_S = 60;
 const SLIP_MEMORY_S = 120;
 /** The usual slip is averaged over a quarter of an hour, and no one fix counts for more than three times it. */
 const USUAL_SLIP = { gain: 0.005, mostTimes: 3 };
-/** The fixes have slid when the slip is twice its usual size, and more than a boat's beam. */
-const SLID = { times: 2, leastM: 4 };
+/** The fixes have slid when the slip is well over twice its usual size, and more than a boat's beam. */
+const SLID = { times: 2.5, leastM: 4 };
 
 export type Reckoning = {
   last: Sighting;
@@ -32,6 +33,8 @@ export type Reckoning = {
   /** Recent movement of the fixes that speed and course do not account for. */
   slip: Offset;
   usualSlipM2: number;
+  /** When the slip grew large. If it outlasts a jump, it is the speed that is wrong. */
+  slidT: number | null;
 };
 
 export const beginReckoning = (seen: Sighting, wanderM: number): Reckoning => ({
@@ -42,6 +45,7 @@ export const beginReckoning = (seen: Sighting, wanderM: number): Reckoning => ({
   accuracyM: seen.accuracyM,
   slip: NO_OFFSET,
   usualSlipM2: (SLID.leastM / SLID.times) ** 2,
+  slidT: null,
 });
 
 const velocityOf = ({ speedMs, courseDeg }: Sighting) =>
@@ -89,6 +93,7 @@ export function stepReckoning(reckoning: Reckoning, seen: Sighting, wanderM: num
   const atShare = (atM2 + bothM2) / surpriseM2;
   const wanderShare = (wanderM2 + bothM2) / surpriseM2;
   const { slip, usualSlipM2 } = stepSlip(reckoning, seen, run);
+  const slid = lengthOf(slip) > Math.max(SLID.leastM, SLID.times * Math.sqrt(usualSlipM2));
   return {
     last: seen,
     at: plus(at, scaled(surprise, atShare)),
@@ -101,9 +106,9 @@ export function stepReckoning(reckoning: Reckoning, seen: Sighting, wanderM: num
     accuracyM: accuracyM + Math.min(1, elapsedS / ACCURACY_MEMORY_S) * (seen.accuracyM - accuracyM),
     slip,
     usualSlipM2,
+    slidT: slid || isSliding(reckoning) ? (reckoning.slidT ?? seen.t) : null,
   };
 }
 
-/** The fixes have moved and the boat, by her speed, has not: a jump too gentle to show as a leap. */
-export const hasSlid = ({ slip, usualSlipM2 }: Reckoning) =>
-  lengthOf(slip) > Math.max(SLID.leastM, SLID.times * Math.sqrt(usualSlipM2));
+/** The fixes have lately moved and the boat, by her speed, has not: a jump too gentle to show as a leap. */
+export const isSliding = ({ last, slidT }: Reckoning) => slidT !== null && last.t - slidT <= LONGEST_JUMP_MS;

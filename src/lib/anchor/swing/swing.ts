@@ -5,13 +5,13 @@ import { minus, toward } from '../../geo/plane';
 import { bearingOfOffset, offsetBy, offsetFrom, type LatLon } from '../../geo/sphere';
 import { MINUTE_MS } from '../../units/time';
 import { anchorOf, rodeReachM, type Ground } from '../ground';
-import { anchorIn, edgeDoubtM, rangeM, rerigCircle, shiftCircle } from './circle';
+import { anchorIn, edgeDoubtM, rangeM, rerigCircle, shiftCircle, type Circle } from './circle';
 import { beginJumps, stepJumps, type Jumps } from './jumps';
 import { anchorWithinM, beginLessons, stepLessons, tellsAnchor, wanderOf, withCircle } from './lessons';
 import type { Lessons } from './lessons';
-import { beginReckoning, hasSlid, stepReckoning, type Reckoning } from './reckoning';
+import { beginReckoning, isSliding, stepReckoning, type Reckoning } from './reckoning';
 import { LONGEST_TRACED_S, secondsBetween, sightingOf } from './sighting';
-import { hasBitten, isSuspect, noWarning, stepWarning, type Warning } from './warning';
+import { hasBitten, hasOutgrown, isSuspect, noWarning, stepWarning, type Warning } from './warning';
 
 /** The skipper may type the shorter rode first and haul it in afterwards. */
 const HAULING_MS = 10 * MINUTE_MS;
@@ -40,40 +40,60 @@ export function beginSwing(ground: Ground, fix: Fix): Swing {
 }
 
 /** Both the fix and the reckoning must put her there, so that neither a bad position nor a bad speed can alone. */
-const beyondSwingM = ({ circle }: Lessons, { at, last }: Reckoning) =>
+const beyondSwingM = (circle: Circle, { at, last }: Reckoning) =>
   Math.min(rangeM(circle, last.at), rangeM(circle, at)) - circle.guess.radiusM;
 
-const outwardDeg = ({ circle }: Lessons, { at }: Reckoning) => bearingOfOffset(minus(at, anchorIn(circle)));
+const outwardDeg = (circle: Circle, { at }: Reckoning) => bearingOfOffset(minus(at, anchorIn(circle)));
+
+/** The circle about an anchor that has dragged as far as the standing warning says, and holds again. */
+function afterDrag({ lessons: { circle }, reckoning, warning }: Swing) {
+  const draggedM = warning.raised ? Math.max(0, beyondSwingM(circle, reckoning)) : 0;
+  return shiftCircle(circle, toward(outwardDeg(circle, reckoning), draggedM));
+}
+
+function judge(ground: Ground, swing: Swing, traced: boolean): Swing {
+  const { lessons, reckoning } = swing;
+  const { at, accuracyM, last } = reckoning;
+  const { t } = last;
+  const readBy = (circle: Circle) => ({
+    t,
+    beyondM: beyondSwingM(circle, reckoning),
+    doubtM: Math.hypot(wanderOf(lessons, accuracyM), edgeDoubtM(circle, at)),
+    traced,
+  });
+  const reading = readBy(lessons.circle);
+  const warning = stepWarning(swing.warning, reading);
+  if (hasBitten(warning, t))
+    return { ...swing, lessons: withCircle(lessons, afterDrag(swing)), warning: noWarning(t) };
+
+  const taught = stepLessons(lessons, ground, { t, at, accuracyM }, !isSuspect(warning, reading));
+  // A creep slower than the delay is learned as it goes. Once an older circle shows it, that is unlearned.
+  const mayUnlearn = taught !== lessons && !warning.raised;
+  const elder = mayUnlearn && lessons.elders.find(({ circle }) => hasOutgrown(readBy(circle)));
+  if (elder)
+    return {
+      ...swing,
+      lessons: { ...taught, circle: elder.circle },
+      warning: { ...warning, homeT: elder.t },
+    };
+  return { ...swing, lessons: taught, warning };
+}
 
 export function stepSwing(ground: Ground, swing: Swing, fix: Fix): Swing {
-  const { origin, lessons, resumeT } = swing;
-  const { t } = fix;
-  const seen = sightingOf(origin, fix);
+  const seen = sightingOf(swing.origin, fix);
   const jumps = stepJumps(swing.jumps, seen);
   if (jumps.jump) return { ...swing, jumps };
 
-  const reckoning = stepReckoning(swing.reckoning, seen, wanderOf(lessons, swing.reckoning.accuracyM));
-  if (hasSlid(reckoning) || t < resumeT) return { ...swing, jumps, reckoning };
-
-  const { at, accuracyM } = reckoning;
-  const beyondM = beyondSwingM(lessons, reckoning);
-  const doubtM = Math.hypot(wanderOf(lessons, accuracyM), edgeDoubtM(lessons.circle, at));
-  const traced = secondsBetween(swing.reckoning.last, seen) <= LONGEST_TRACED_S;
-  const reading = { t, beyondM, doubtM, traced };
-  const warning = stepWarning(swing.warning, reading);
-
-  if (hasBitten(warning, t)) {
-    const circle = shiftCircle(lessons.circle, toward(outwardDeg(lessons, reckoning), beyondM));
-    return { ...swing, jumps, reckoning, lessons: withCircle(lessons, circle), warning: noWarning(t) };
-  }
-  const taught = stepLessons(lessons, ground, { t, at, accuracyM }, !isSuspect(warning, reading));
-  return { origin, jumps, reckoning, lessons: taught, warning, resumeT };
+  const reckoning = stepReckoning(swing.reckoning, seen, wanderOf(swing.lessons, swing.reckoning.accuracyM));
+  const moved = { ...swing, jumps, reckoning };
+  if (isSliding(reckoning) || fix.t < swing.resumeT) return moved;
+  return judge(ground, moved, secondsBetween(swing.reckoning.last, seen) <= LONGEST_TRACED_S);
 }
 
-export function creepOf({ lessons, reckoning, warning }: Swing): Creep | null {
+export function creepOf({ lessons: { circle }, reckoning, warning }: Swing): Creep | null {
   if (!warning.raised) return null;
-  const beyondM = Math.max(0, beyondSwingM(lessons, reckoning));
-  return { beyondM, towardDeg: outwardDeg(lessons, reckoning), sinceT: warning.homeT };
+  const beyondM = Math.max(0, beyondSwingM(circle, reckoning));
+  return { beyondM, towardDeg: outwardDeg(circle, reckoning), sinceT: warning.homeT };
 }
 
 /** An anchor that may be moving is not offered as found. */
@@ -84,21 +104,19 @@ export function foundIn({ origin, lessons, reckoning, warning }: Swing): FoundAn
 
 /** What still holds after the skipper's change; null when it must all be learned again. */
 export function adjustSwing(before: Ground, after: Ground, swing: Swing): Swing | null {
-  const { lessons, warning } = swing;
+  const { lessons } = swing;
   if (before.anchorLat !== after.anchorLat || before.anchorLon !== after.anchorLon) {
     const fromLearnedM = rangeM(lessons.circle, offsetFrom(swing.origin, anchorOf(after)));
-    if (warning.raised || !foundIn(swing) || fromLearnedM > anchorWithinM(lessons)) return null;
+    if (!foundIn(swing) || fromLearnedM > anchorWithinM(lessons)) return null;
   }
 
   const longerM = rodeReachM(after) + after.lengthM - (rodeReachM(before) + before.lengthM);
   if (longerM === 0) return swing;
   const { t } = swing.jumps.last;
-  // Veering chain is the usual answer to a drag, and the anchor is then no longer where it was learned.
-  const draggedM = creepOf(swing)?.beyondM ?? 0;
-  const shifted = shiftCircle(lessons.circle, toward(outwardDeg(lessons, swing.reckoning), draggedM));
   return {
     ...swing,
-    lessons: withCircle(lessons, rerigCircle(shifted, before, after)),
+    // Veering chain is the usual answer to a drag.
+    lessons: withCircle(lessons, rerigCircle(afterDrag(swing), before, after)),
     warning: noWarning(t),
     resumeT: after.rodeM < before.rodeM ? t + HAULING_MS : swing.resumeT,
   };

@@ -1,11 +1,13 @@
 import { HOUR_MS, MINUTE_MS } from '../../units/time';
 
 /** In standard deviations. A night holds a few hundred independent errors, and one in a hundred reaches this. */
-const WARNING_DOUBTS = 3.35;
+const WARNING_DOUBTS = 3.45;
 /** Beyond this nothing is learned, in case it is a drag. */
 const SUSPECT_DOUBTS = 3;
 /** Less than this is a walk from the saloon to the cockpit. */
 const LEAST_WARNING_M = 6;
+/** The limit is this much wider for a circle learned hours ago. */
+const ELDER_ALLOWANCE = 1.4;
 /** Fixes too far apart to show a jump must outlast one. */
 const OUTLASTS_JUMP_MS = MINUTE_MS;
 /** An anchor that has gone no further in an hour has bitten again. */
@@ -22,10 +24,15 @@ export type Warning = {
   raised: { t: number; beyondM: number } | null;
 };
 
+const limitM = (doubtM: number) => Math.max(LEAST_WARNING_M, WARNING_DOUBTS * doubtM);
+
 export const noWarning = (t: number): Warning => ({ homeT: t, shortT: t, raised: null });
 
 export const isSuspect = (warning: Warning, { beyondM, doubtM }: Reading) =>
   warning.raised !== null || beyondM > SUSPECT_DOUBTS * doubtM;
+
+/** Judged by a circle of hours ago, which the tide and the weather have had time to alter. */
+export const hasOutgrown = ({ beyondM, doubtM }: Reading) => beyondM > ELDER_ALLOWANCE * limitM(doubtM);
 
 export const hasBitten = ({ raised }: Warning, t: number) => raised !== null && t - raised.t >= BITTEN_MS;
 
@@ -34,8 +41,7 @@ export function stepWarning(warning: Warning, { t, beyondM, doubtM, traced }: Re
   if (beyondM <= 0) return noWarning(t);
   const { raised } = warning;
   const homeT = raised || beyondM > doubtM ? warning.homeT : t;
-  const limitM = (raised?.beyondM ?? 0) + Math.max(LEAST_WARNING_M, WARNING_DOUBTS * doubtM);
-  if (beyondM <= limitM) return { homeT, shortT: t, raised };
+  if (beyondM <= (raised?.beyondM ?? 0) + limitM(doubtM)) return { homeT, shortT: t, raised };
   if (!traced && t - warning.shortT <= OUTLASTS_JUMP_MS) return warning;
   return { homeT, shortT: t, raised: { t, beyondM } };
 }
