@@ -19,8 +19,8 @@ const ACCURACY_MEMORY_S = 60;
 const SLIP_MEMORY_S = 120;
 /** The usual slip is averaged over a quarter of an hour, and no one fix counts for more than three times it. */
 const USUAL_SLIP = { gain: 0.005, mostTimes: 3 };
-/** The fixes have slid when the slip is well over twice its usual size, and more than a boat's beam. */
-const SLID = { times: 2.5, leastM: 4 };
+/** The fixes have slid when the slip is well over its usual size, the receiver's wander and a boat's beam. */
+const SLID = { times: 2.5, wanders: 3.5, leastM: 4 };
 
 export type Reckoning = {
   last: Sighting;
@@ -93,7 +93,8 @@ export function stepReckoning(reckoning: Reckoning, seen: Sighting, wanderM: num
   const atShare = (atM2 + bothM2) / surpriseM2;
   const wanderShare = (wanderM2 + bothM2) / surpriseM2;
   const { slip, usualSlipM2 } = stepSlip(reckoning, seen, run);
-  const slid = lengthOf(slip) > Math.max(SLID.leastM, SLID.times * Math.sqrt(usualSlipM2));
+  const slid =
+    lengthOf(slip) > Math.max(SLID.leastM, SLID.times * Math.sqrt(usualSlipM2), SLID.wanders * wanderM);
   return {
     last: seen,
     at: plus(at, scaled(surprise, atShare)),
