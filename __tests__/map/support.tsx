@@ -7,7 +7,9 @@ export const SIZE = { width: 360, height: 400 };
 export const watchScene = (anchor = ANCHORAGE, { draggable = false } = {}) => ({
   rings: { centre: anchor },
   circles: [{ id: 'limit', centre: anchor, radiusM: 50, ink: 'good', fillOpacity: 0.2, label: 'Limit' }],
-  lines: [{ id: 'trail', ink: 'accent', widthDp: 3, points: [0, 45, 90].map((deg) => pointAt(anchor, deg, 30)) }],
+  lines: [
+    { id: 'trail', ink: 'accent', widthDp: 3, points: [0, 45, 90].map((deg) => pointAt(anchor, deg, 30)) },
+  ],
   markers: [
     { id: 'anchor', at: anchor, symbol: 'anchor', ink: 'text', draggable },
     { id: 'boat', at: pointAt(anchor, 90, 30), symbol: 'boat', ink: 'accent', headingDeg: 270 },

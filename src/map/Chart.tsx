@@ -107,7 +107,13 @@ export function Chart({ children, ...props }: PropsWithChildren<Props>) {
     if (width && height && (width !== size?.width || height !== size.height)) setSize({ width, height });
   }
   return (
-    <View testID="chart" onLayout={measure} style={[styles.chart, { backgroundColor: useChartInks().blank }]}>
+    <View
+      testID="chart"
+      role="group"
+      aria-label={t('map.chart')}
+      onLayout={measure}
+      style={[styles.chart, { backgroundColor: useChartInks().blank }]}
+    >
       {size && <MeasuredChart {...props} size={size} coveredDp={coveredDp} />}
       <View
         onLayout={({ nativeEvent: { layout } }) => layout.width && setCoveredDp(Math.round(layout.height))}

@@ -22,14 +22,12 @@ export const Controls = memo(function Controls({ taken, onRefit, onZoom, onGoogl
   const plain = { backgroundColor: panel, borderColor: outline };
   return (
     <View style={styles.column}>
-      {onSwitch && (
-        <IconButton
-          look="outlined"
-          icon={onGoogle ? 'grid-on' : 'satellite-alt'}
-          label={t(onGoogle ? 'map.usePlot' : 'map.useGoogle')}
-          onPress={onSwitch}
-        />
-      )}
+      <View style={styles.zoom}>
+        <View style={[StyleSheet.absoluteFill, styles.edged, plain]} />
+        <View style={[styles.rule, { backgroundColor: divider }]} />
+        <ZoomButton icon="add" label={t('map.zoomIn')} onPress={() => onZoom(2)} />
+        <ZoomButton icon="remove" label={t('map.zoomOut')} onPress={() => onZoom(1 / 2)} />
+      </View>
       <Touchable
         aria-label={t('map.refit')}
         onPress={onRefit}
@@ -42,12 +40,14 @@ export const Controls = memo(function Controls({ taken, onRefit, onZoom, onGoogl
           </Text>
         )}
       </Touchable>
-      <View style={styles.zoom}>
-        <View style={[StyleSheet.absoluteFill, styles.edged, plain]} />
-        <View style={[styles.rule, { backgroundColor: divider }]} />
-        <ZoomButton icon="add" label={t('map.zoomIn')} onPress={() => onZoom(2)} />
-        <ZoomButton icon="remove" label={t('map.zoomOut')} onPress={() => onZoom(1 / 2)} />
-      </View>
+      {onSwitch && (
+        <IconButton
+          look="outlined"
+          icon={onGoogle ? 'grid-on' : 'satellite-alt'}
+          label={t(onGoogle ? 'map.usePlot' : 'map.useGoogle')}
+          onPress={onSwitch}
+        />
+      )}
     </View>
   );
 });
@@ -61,10 +61,16 @@ function ZoomButton({ icon, label, onPress }: { icon: 'add' | 'remove'; label: s
 }
 
 const styles = StyleSheet.create({
+  // From the bottom up. On a very low chart the last button starts a second column.
   column: {
     position: 'absolute',
+    top: SPACE.sm,
     right: SPACE.sm,
     bottom: SPACE.sm,
+    width: 2 * TOUCH_DP + SPACE.sm,
+    flexDirection: 'column-reverse',
+    flexWrap: 'wrap-reverse',
+    alignContent: 'flex-start',
     gap: SPACE.sm,
     pointerEvents: 'box-none',
   },

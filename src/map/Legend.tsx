@@ -13,7 +13,7 @@ import { metresPerDpOf, type Viewpoint } from './viewpoint';
 
 const LONGEST_BAR_DP = 90;
 /** The height that framing leaves for the legend. */
-export const LEGEND_DP = 28;
+export const LEGEND_DP = 24;
 
 type Props = {
   view: Viewpoint;

@@ -19,7 +19,7 @@ type Fitted = Extract<Framing, { points: unknown }>;
 /** A lone point is shown with some tens of metres round it. */
 const CLOSEST_FIT_ZOOM = 20;
 /** Room for the symbol or label of whatever lies on the edge. Content may drift through it before the view follows. */
-const SLACK_DP = 16;
+const SLACK_DP = 12;
 /** Content may shrink to this share of its best size before the view closes in. */
 const LEAST_FILL = 0.65;
 /** A followed point may wander this share of the chart from its middle. */
@@ -69,8 +69,11 @@ export function catchUp(view: Viewpoint, framing: Framing, size: Size, clearing:
   if (!framing.points.length) return null;
   const content = contentOf(framing);
   const { x, y } = spotOf(view, content.middle);
+  const [halfWidth, halfHeight] = [content.width / view.perDp / 2, content.height / view.perDp / 2];
+  // Chips come and go at the top, and that alone must not move the view.
   const inside =
-    2 * Math.abs(x - clearing.middle.x) + content.width / view.perDp <= clearing.width &&
-    2 * Math.abs(y - clearing.middle.y) + content.height / view.perDp <= clearing.height;
+    Math.abs(x - clearing.middle.x) + halfWidth <= clearing.width / 2 &&
+    y - halfHeight >= -size.height / 2 &&
+    y + halfHeight <= clearing.middle.y + clearing.height / 2;
   return inside && best.perDp / view.perDp >= LEAST_FILL ? null : best;
 }

@@ -21,11 +21,11 @@ const edged = (part: Part): Part[] => [
 ];
 
 const ANCHOR = `${discPath(2.4, 0, -9)}M0 -6.6V10.5M-4.5 -3H4.5M-9 2.5Q-7.5 10 0 10.5Q7.5 10 9 2.5M-10.2 5.6L-9 2.5L-6.2 4.2M10.2 5.6L9 2.5L6.2 4.2`;
-const HULL = 'M0 -16C5.5 -10 8 -3 8 3C8 7 7.2 10.5 6 13H-6C-7.2 10.5 -8 7 -8 3C-8 -3 -5.5 -10 0 -16Z';
+const HULL = 'M0 -14C4.6 -9 6.5 -3 6.5 2C6.5 5.5 6 8.5 5 11H-5C-6 8.5 -6.5 5.5 -6.5 2C-6.5 -3 -4.6 -9 0 -14Z';
 
 export const SYMBOLS = {
   anchor: edged({ path: ANCHOR, widthDp: 2.4 }),
-  boat: [...edged({ path: HULL }), { path: discPath(2.6), cutOut: true }],
+  boat: [...edged({ path: HULL }), { path: discPath(2.2), cutOut: true }],
   dot: [...edged({ path: discPath(9) }), { path: discPath(5.5), widthDp: 2, cutOut: true }],
   hollow: [{ path: discPath(HOLLOW_RADIUS_DP), widthDp: 1.25 }],
   cross: edged({ path: 'M-8 -8L8 8M8 -8L-8 8', widthDp: 3.5 }),

@@ -1,6 +1,15 @@
 import fc from 'fast-check';
 import { metresBetween } from '../../../src/lib/geo/sphere';
-import { boundsOfTile, fromWorld, metresPerDp, parentTile, spanOf, tileAt, tilesOf, toWorld } from '../../../src/lib/tiles/mercator';
+import {
+  boundsOfTile,
+  fromWorld,
+  metresPerDp,
+  parentTile,
+  spanOf,
+  tileAt,
+  tilesOf,
+  toWorld,
+} from '../../../src/lib/tiles/mercator';
 
 const anywhere = fc.record({
   lat: fc.double({ min: -85, max: 85, noNaN: true }),
@@ -8,7 +17,10 @@ const anywhere = fc.record({
 });
 
 test('a position survives projection to a tenth of a millimetre', () => {
-  fc.assert(fc.property(anywhere, (at) => metresBetween(at, fromWorld(toWorld(at))) < 1e-4), { seed: 1 });
+  fc.assert(
+    fc.property(anywhere, (at) => metresBetween(at, fromWorld(toWorld(at))) < 1e-4),
+    { seed: 1 },
+  );
 });
 
 test('Greenwich observatory is on the tile that the slippy map formula gives', () => {
@@ -24,7 +36,9 @@ test('a tile’s own bounds are covered by that tile alone, and by four a level 
     fc.property(anywhere, fc.integer({ min: 1, max: 20 }), (at, z) => {
       const tile = tileAt(at, z);
       expect(tilesOf(spanOf(boundsOfTile(tile), z))).toEqual([tile]);
-      expect(tilesOf(spanOf(boundsOfTile(tile), z + 1)).map((child) => parentTile(child, z))).toEqual(Array(4).fill(tile));
+      expect(tilesOf(spanOf(boundsOfTile(tile), z + 1)).map((child) => parentTile(child, z))).toEqual(
+        Array(4).fill(tile),
+      );
     }),
     { seed: 2 },
   );
@@ -36,5 +50,11 @@ test('an area across 180° takes the columns on both sides, not the rest of the 
 });
 
 test('the poles fall on the first and last rows', () => {
-  expect(spanOf({ north: 90, south: -90, west: -180, east: 180 }, 3)).toEqual({ z: 3, x: 0, y: 0, columns: 8, rows: 8 });
+  expect(spanOf({ north: 90, south: -90, west: -180, east: 180 }, 3)).toEqual({
+    z: 3,
+    x: 0,
+    y: 0,
+    columns: 8,
+    rows: 8,
+  });
 });

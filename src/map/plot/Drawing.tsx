@@ -50,8 +50,8 @@ const Casing = memo(function Casing({ of, view, sheet }: Placed & { of: Line | C
 });
 
 /** On the sheet, so that it lies under the trail. */
-function RingLabel({ label, view }: { label: RimLabel; view: Viewpoint }) {
-  const { x, y } = spotAt(view, label.at);
+function RingLabel({ label }: { label: RimLabel }) {
+  const { x, y } = label.spot;
   const { blank } = useChartInks();
   const width = label.text.length * LETTER_DP;
   return (
@@ -111,7 +111,7 @@ export function Drawing({ scene, rings, ringLabels, cased, ...placed }: Props) {
         <DrawnCircle key={ring.id} circle={ring} {...placed} />
       ))}
       {ringLabels.map((label) => (
-        <RingLabel key={label.id} label={label} view={placed.view} />
+        <RingLabel key={label.id} label={label} />
       ))}
       {cased && scene.circles?.map((circle) => <Casing key={circle.id} of={circle} {...placed} />)}
       {cased && scene.lines?.map((line) => <Casing key={line.id} of={line} {...placed} />)}

@@ -46,13 +46,16 @@ export function Plot({ ref, scene, size, view, ground, clearing, unit, still, on
     () => ({ width: size.width + 2 * MARGIN_DP, height: size.height + 2 * MARGIN_DP }),
     [size],
   );
-  const { circles = NO_CIRCLES } = scene;
+  const { circles = NO_CIRCLES, lines } = scene;
   const centre = scene.rings?.centre;
   const rings = useMemo(
     () => (centre ? ringsOf(centre, circles, view, sheet, unit) : NO_CIRCLES),
     [centre, circles, view, sheet, unit],
   );
-  const labels = useMemo(() => rimLabels(circles, rings, view, clearing), [circles, rings, view, clearing]);
+  const labels = useMemo(
+    () => rimLabels({ circles, rings, lines }, view, clearing),
+    [circles, rings, lines, view, clearing],
+  );
 
   const picture = (
     <View
