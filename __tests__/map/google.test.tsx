@@ -10,7 +10,7 @@ const latLng = ({ lat, lon }) => ({ latitude: lat, longitude: lon });
 const map = () => screen.queryByTestId('google-map');
 const handed = (part) => screen.UNSAFE_queryAllByType(part).map(({ props }) => props);
 const plotShows = () => !!screen.queryByTestId('circle-limit');
-const isMarkedOpening = () => phone.storage.has('googleMap.opening');
+const isMarkedOpening = () => phone.storage.get('googleMap.opening') === 'true';
 const source = {
   urlFor: () => null,
   minZoom: 8,
@@ -110,7 +110,13 @@ test('an iPhone with no satellite is handed the grid as a file, and only what it
   ];
   const lines = [{ id: 'none', ink: 'accent', points: [] }];
   await showGoogle({
-    scene: { ...watchScene(), wedges, lines, tiles: [{ id: 'seamarks', source, credit: '' }] },
+    scene: {
+      ...watchScene(),
+      satellite: false,
+      wedges,
+      lines,
+      tiles: [{ id: 'seamarks', source, credit: '' }],
+    },
   });
   expect(map().props.mapType).toBe('none');
   const [grid, seamarks] = handed('UrlTile');

@@ -20,7 +20,10 @@ export const trustGoogleMap = (trusted: boolean) => googleMap.setState({ trusted
 
 /** A marker that is found stays, so that no later launch tries the map until the skipper asks for it. */
 export const checkLastLaunch = once(async () => {
-  const died = await AsyncStorage.getItem(OPENING).catch(() => true);
+  const died = await AsyncStorage.multiGet([OPENING]).then(
+    ([stored]) => stored?.[1] === 'true',
+    () => true,
+  );
   if (!died) trustGoogleMap(true);
 });
 
@@ -34,16 +37,17 @@ async function gridTileUrl() {
   return files.uriOf(GRID_PATH);
 }
 
+const mark = (opening: boolean) => AsyncStorage.multiSet([[OPENING, String(opening)]]);
 let mapsOpening = 0;
 
 /** Mount a map only once `ready` has resolved, and call `end` when it has loaded or is taken away. */
 export function beginOpening() {
   mapsOpening += 1;
-  const marked = AsyncStorage.setItem(OPENING, 'true');
+  const marked = mark(true);
   const end = once(() => {
     mapsOpening -= 1;
-    // A marker that cannot be removed costs only Google's map at the next launch.
-    marked.then(() => (mapsOpening ? undefined : AsyncStorage.removeItem(OPENING))).catch(() => {});
+    // A marker that cannot be cleared costs only Google's map at the next launch.
+    marked.then(() => (mapsOpening ? undefined : mark(false))).catch(() => {});
   });
   return { ready: marked.then(async () => ({ gridUrl: await gridTileUrl().catch(() => null) })), end };
 }
