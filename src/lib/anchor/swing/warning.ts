@@ -1,7 +1,7 @@
 import { HOUR_MS, MINUTE_MS } from '../../units/time';
 
 /** In standard deviations. A night holds a few hundred independent errors, and one in a hundred reaches this. */
-const WARNING_DOUBTS = 3.45;
+const WARNING_DOUBTS = 3.4;
 /** Beyond this nothing is learned, in case it is a drag. */
 const SUSPECT_DOUBTS = 3;
 /** Less than this is a walk from the saloon to the cockpit. */
