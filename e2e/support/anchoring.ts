@@ -1,7 +1,7 @@
-/** The spec's example: a radius of 39.4 m. */
+/** The spec's example: a radius of 39.4 m. A field given as null is left alone. */
 export async function typeTackle(app, more = {}) {
   const tackle = { Rode: '30', Depth: '5', 'Bow height': '1', Length: '10', Margin: '0', ...more };
-  for (const [label, text] of Object.entries(tackle)) await app.type(`${label} (m)`, text);
+  for (const [label, text] of Object.entries(tackle)) if (text !== null) await app.type(`${label} (m)`, text);
 }
 
 /** From an open app: drops anchor at the anchorage, and leaves the boat lying 20 m north of it. */

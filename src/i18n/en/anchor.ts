@@ -87,7 +87,6 @@ export const anchor = {
     ready: 'Ready for the night',
     readySummary: 'Permissions, battery, volume and a rehearsal',
     found: 'The swing puts the anchor {{distance}} {{wind}}. Move it?',
-    gap: 'Unwatched {{from}} to {{until}}',
     lastFix: 'Last good fix {{age}}',
     log: 'This watch',
   },

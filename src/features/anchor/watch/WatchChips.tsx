@@ -1,6 +1,5 @@
-import { useState } from 'react';
 import { t } from '../../../i18n';
-import { writeAge, writeClock, writeLength, writeWind } from '../../../i18n/write';
+import { writeAge, writeLength, writeWind } from '../../../i18n/write';
 import { markAt } from '../../../lib/anchor/ground';
 import { moveToOffer } from '../../../lib/anchor/offer';
 import type { AnchorSession } from '../../../lib/anchor/session';
@@ -26,20 +25,6 @@ function FoundOffer({ session }: { session: AnchorSession }) {
       icon="my-location"
       label={t('anchor.watch.found', { distance, wind: writeWind(move.bearingDeg) })}
       onPress={() => applyPlan({ ...session, ...markAt(found) }, t('anchor.adjust.moved', { distance }))}
-    />
-  );
-}
-
-/** The latest time that went unwatched, until the skipper taps it away. */
-function GapChip() {
-  const gap = useAnchor((state) => state.events.findLast((event) => event.kind === 'gap'));
-  const [seenT, setSeenT] = useState<number>();
-  if (!gap || gap.t === seenT) return null;
-  return (
-    <Chip
-      tone="caution"
-      label={t('anchor.watch.gap', { from: writeClock(gap.t), until: writeClock(gap.untilT) })}
-      onPress={() => setSeenT(gap.t)}
     />
   );
 }
@@ -70,7 +55,6 @@ export function WatchChips({ session, tide }: { session: AnchorSession; tide: An
       <LastFixChip />
       <StormBanner compact />
       <TideChip tide={tide} />
-      <GapChip />
       {jumpOffered ? (
         <Chip label={t('anchor.alarm.jumpOffer')} onPress={ignoreJumps} />
       ) : (
