@@ -5,13 +5,25 @@ import { test } from './support/tileServer';
 import { TOURS } from './support/tour';
 
 const AXE = readFileSync(require.resolve('axe-core/axe.min.js'), 'utf8');
-const RULES = ['color-contrast', 'aria-command-name', 'aria-toggle-field-name', 'aria-input-field-name', 'button-name', 'label', 'role-img-alt'];
+const RULES = [
+  'color-contrast',
+  'aria-command-name',
+  'aria-toggle-field-name',
+  'aria-input-field-name',
+  'button-name',
+  'label',
+  'role-img-alt',
+];
 
 test.use({ viewport: { width: 360, height: 640 } });
 
 /** Runs in the page. */
 function layoutFaults() {
-  const controls = [...document.querySelectorAll('button, input, textarea, [role=tab], [role=radio], [role=switch], [role=checkbox], [role=slider]')];
+  const controls = [
+    ...document.querySelectorAll(
+      'button, input, textarea, [role=tab], [role=radio], [role=switch], [role=checkbox], [role=slider]',
+    ),
+  ];
   const small = controls.filter((control) => {
     const { width, height } = control.getBoundingClientRect();
     return width > 0 && !control.closest('[aria-hidden=true]') && Math.min(width, height) < 47.5;
@@ -28,7 +40,9 @@ function layoutFaults() {
 /** Runs in the page. */
 async function accessFaults(runOnly) {
   const { violations } = await window.axe.run({ runOnly, resultTypes: ['violations'] });
-  return violations.flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html.replace(/ (class|style)=".*?"/g, '').slice(0, 120)}`));
+  return violations.flatMap(({ id, nodes }) =>
+    nodes.map((node) => `${id}: ${node.html.replace(/ (class|style)=".*?"/g, '').slice(0, 120)}`),
+  );
 }
 
 async function greenOrBlue(page) {
@@ -44,7 +58,10 @@ const CHECKS = {
     faultsOn: async (page) => [...(await greenOrBlue(page)), ...(await page.evaluate(layoutFaults))],
   },
   // The dark and night palettes are checked pair by pair in Jest.
-  'by day, with names and contrast': { nightMode: false, faultsOn: (page) => page.evaluate(accessFaults, RULES) },
+  'by day, with names and contrast': {
+    nightMode: false,
+    faultsOn: (page) => page.evaluate(accessFaults, RULES),
+  },
 };
 
 for (const [title, { nightMode, faultsOn }] of Object.entries(CHECKS)) {

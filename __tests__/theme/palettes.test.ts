@@ -22,7 +22,10 @@ const TEXT_PAIRS = [
 ];
 
 test.each(Object.entries(PALETTES))('in %s, text has a contrast of 4.5 and outlines of 3', (_, palette) => {
-  const under = (least) => ([ink, ground]) => contrast(palette[ink], palette[ground]) < least;
+  const under =
+    (least) =>
+    ([ink, ground]) =>
+      contrast(palette[ink], palette[ground]) < least;
   expect([...TEXT_PAIRS.filter(under(4.5)), ...on(['outline'], GROUNDS).filter(under(3))]).toEqual([]);
 });
 

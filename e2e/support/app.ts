@@ -53,6 +53,8 @@ function appOn(page, gps, url) {
     /** Taps the topmost control with this name. */
     tap: (name, role = 'button') => page.getByRole(role, { name, exact: true }).last().click(),
     tab: (name) => app.tap(name, 'tab'),
+    closeSheet: () =>
+      page.getByRole('dialog').last().getByRole('button', { name: 'Close', exact: true }).click(),
     type: (label, text) => page.getByRole('textbox', { name: label, exact: true }).last().fill(text),
     sees: (text) => expect(page.getByText(text).filter({ visible: true }).last()).toBeVisible(),
     /** Puts the boat `metres` from `from` on `bearing`. Speed is in m/s. */

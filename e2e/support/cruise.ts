@@ -20,7 +20,12 @@ export async function fillIn(app, fields) {
 export const LEGS = {
   async fitOut(app, look) {
     await openModule(app, 'Boat profile');
-    await fillIn(app, { 'Boat name': 'Étoile', 'Length (m)': '10', 'Bow height (m)': '1', 'Persons aboard': '4' });
+    await fillIn(app, {
+      'Boat name': 'Étoile',
+      'Length (m)': '10',
+      'Bow height (m)': '1',
+      'Persons aboard': '4',
+    });
     await look('boat');
     await app.tap('Save');
   },
@@ -32,7 +37,8 @@ export const LEGS = {
     await look('passage');
     await app.tab('Chart');
     await app.tap('Record track');
-    for (let leg = 6; leg >= 0; leg--) await app.nextFix({ metres: 40 * leg, bearing: 225, speed: 3, heading: 45 });
+    for (let leg = 6; leg >= 0; leg--)
+      await app.nextFix({ metres: 40 * leg, bearing: 225, speed: 3, heading: 45 });
     await app.sees(/^Recording · 0\.[1-9]/);
     await look('chart');
   },

@@ -6,7 +6,7 @@ import { addAddress } from './tileServer';
 const sheetsWith = (app, look) => async (name, opener) => {
   await app.tap(opener);
   await look(name);
-  await app.tap('Close');
+  await app.closeSheet();
 };
 
 async function cruise(app, look) {
@@ -64,7 +64,7 @@ async function anchorWatch(app, look) {
   await app.tap('Test the volume');
   await look('alarm-test');
   await app.tap('Stop the test');
-  await app.tap('Close');
+  await app.closeSheet();
   await app.tap('Lose GPS');
   await app.wind(65_000);
   await app.sees('Silence 60 s');
@@ -87,7 +87,10 @@ async function modules(app, look, { page, tiles }) {
   await look('tides');
   await visit('timer', 'Watch timer');
   await openModule(app, 'Barometer');
-  for (const [Pressure, Time] of [['1015', '17:00'], ['1011', '20:00']]) {
+  for (const [Pressure, Time] of [
+    ['1015', '17:00'],
+    ['1011', '20:00'],
+  ]) {
     await app.tap('Enter a reading');
     await fillIn(app, { Pressure, Time });
     if (Time === '17:00') await look('reading');

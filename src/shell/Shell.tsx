@@ -10,6 +10,7 @@ import { WatchNews } from '../features/readiness/WatchNews';
 import { t } from '../i18n';
 import { Tabs } from '../navigation/Tabs';
 import { reconcile, startUp } from '../services/startUp';
+import { useMob } from '../store/mob';
 import { useStorageState } from '../store/storage';
 import { FONT_FILES } from '../theme/fonts';
 import { HEADER_DP, MOB_WIDTH_DP, SPACE } from '../theme/sizes';
@@ -45,11 +46,14 @@ function Screens() {
 
 /** Bottom first. The alarm and the MOB button stand outside whatever the screens may do. */
 function Layers() {
+  const overboard = useMob(({ incident, putAway }) => !!incident && !putAway);
   const { top, left, right } = useSafeAreaInsets();
   return (
     <View style={[styles.fill, { marginLeft: left, marginRight: right }]}>
-      <Screens />
-      <AlarmLayer />
+      <View aria-hidden={overboard} style={styles.fill}>
+        <Screens />
+        <AlarmLayer />
+      </View>
       <MobLayer />
       <QuestionLayer />
       <ToastLayer />

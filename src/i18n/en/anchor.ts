@@ -77,7 +77,7 @@ export const anchor = {
     keepWatching: 'Keep watching',
     reAnchor: 'Re-anchor',
     reAnchorSummary: 'Keeps the numbers, and reminds you until you drop again',
-    reAnchorTitle: 'Stop this watch to re-anchor?',
+    reAnchorTitle: 'Stop watching and re-anchor?',
     reAnchorText: 'Nothing is watched until you drop the anchor again. A reminder rings in 10 minutes.',
     bedside: 'Bedside view',
     bedsideSummary: 'A dark screen with only status and distance',

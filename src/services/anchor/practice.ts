@@ -30,12 +30,13 @@ export async function startPractice() {
   const running = () => boat === mine && anchorState.getState().session?.practice;
 
   // By the clock and not by the tick, because timers stand still in the background.
-  async function catchUp() {
+  function catchUp() {
+    // With no wait between them, so that the screen is drawn once for all the fixes and not once for each.
     for (; running() && nextT <= Date.now(); nextT += FIX_INTERVAL_MS) {
       const fix = mine.next();
-      if (fix) await anchorDuty.onFix(fix, 'practice');
+      if (fix) void anchorDuty.onFix(fix, 'practice');
     }
-    if (running()) setTimeout(() => void catchUp(), SECOND_MS);
+    if (running()) setTimeout(catchUp, SECOND_MS);
   }
-  await catchUp();
+  catchUp();
 }

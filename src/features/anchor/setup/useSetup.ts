@@ -79,10 +79,11 @@ export function useSetup(onArmed: (sessionId: string) => void) {
     form.submit(async (tackle) => {
       const plan = planAt(at, tackle);
       if (!(await questionPlan(plan, fix, tide))) return;
-      await armWatch(plan);
+      const arming = armWatch(plan);
       const armed = anchorState.getState().session;
       if (!armed || armed.practice) return;
       onArmed(armed.id);
+      await arming;
       // Only now, so that a prompt left unanswered never leaves her unwatched.
       void askForTheNight();
     })();
@@ -90,8 +91,7 @@ export function useSetup(onArmed: (sessionId: string) => void) {
   /** The drop is marked first, whatever is wrong with the numbers: that moment does not come again. */
   async function dropHere(thenArm: boolean) {
     if (!fix) return toast(t('anchor.setup.noFix'), { tone: 'caution' });
-    await place(fix);
-    if (thenArm) await armAt(fix);
+    await Promise.all([place(fix), thenArm && armAt(fix)]);
   }
 
   return {

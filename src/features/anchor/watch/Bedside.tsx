@@ -25,10 +25,10 @@ export function Bedside({ practice, onClose }: { practice: boolean; onClose: () 
           style={[StyleSheet.absoluteFill, styles.dark]}
         >
           {practice && <Text kind="label">{t('anchor.practice.label')}</Text>}
-          <Text kind="title" role="none" ink="outline" centred>
+          <Text kind="title" role="none" ink="quiet" centred>
             {words}
           </Text>
-          <Text kind="giant" ink="outline">
+          <Text kind="giant" ink="quiet">
             {distance}
           </Text>
         </Pressable>
