@@ -12,8 +12,6 @@ import { createQueue, within } from '../queue';
 
 // No route waits for another, and none rejects: each reports its own failure.
 
-export type { Route };
-
 const ROUTE_LIMIT_MS = 3000;
 const VIBRATION_MS = [0, 800, 400];
 

@@ -6,13 +6,12 @@ import type { Ring, When } from '../../lib/alarms/plan';
 import type { Hush, Permission } from '../../lib/alarms/readiness';
 import type { Sound } from '../../lib/alarms/sounds';
 
-export type NotificationAccess = Permission;
 /** `alarm` travels with the request, and comes back from `pending`, `shown` and `onAnswer`. */
 export type Message = { title: string; body: string; sound: Sound; alarm?: Alarm };
-export type AlarmRequest = { id: string; alarm: Alarm };
+type AlarmRequest = { id: string; alarm: Alarm };
 
 export type Notifier = {
-  access: () => Promise<NotificationAccess>;
+  access: () => Promise<Permission>;
   ask: () => Promise<void>;
   /** Why a notification with one of these sounds would be silent, as far as the OS tells. */
   hush: (sounds: Sound[]) => Promise<Hush | null>;
