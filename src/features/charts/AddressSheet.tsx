@@ -11,7 +11,6 @@ import { FormSheet } from '../../ui/form/FormSheet';
 import { optionalText, requiredText, ruleFrom } from '../../ui/form/rules';
 import { TextField } from '../../ui/form/TextField';
 import { Notice } from '../../ui/Notice';
-import { toast } from '../../ui/toast';
 import { cameraOr } from './chartView';
 import { TilePreview } from './TilePreview';
 import { writeFault, writeLayer } from './words';
@@ -41,7 +40,7 @@ export function AddressSheet({ layer, typed, onClose }: Props) {
 
   async function previewOrSave(address: TileAddress) {
     const { url } = address;
-    if (passed && tried.url === url) return setAddress(layer, address).then(() => toast(t('common.saved')));
+    if (passed && tried.url === url) return setAddress(layer, address);
     setTried({ url });
     const preview = await previewAddress(url, cameraOr(useOwnPosition.getState().latestUsable));
     setTried((latest) => (latest?.url === url ? { url, preview } : latest));

@@ -33,7 +33,7 @@ export const charts = {
   address: {
     title: '{{layer}} address',
     url: 'Tile address',
-    urlHint: 'Such as https://tiles.example.com/{z}/{x}/{y}.png. {-y} and {s} work too.',
+    urlHint: 'Such as https://example.com/{z}/{x}/{y}.png',
     credit: 'Credit',
     creditHint: 'Shown on the chart. Use the words that the provider asks for.',
     asking: 'Asking the server…',

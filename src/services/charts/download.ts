@@ -39,8 +39,10 @@ async function takeBatch(before: ChartArea, stop: AbortSignal) {
   const requests = range(area.doneCount, Math.min(area.doneCount + BATCH_TILES, area.tileCount)).map(
     async (index) => {
       const { part, tile } = nthTile(before, index);
-      const outcome = await fetchTile(part.url, tile, () => !setback && !stop.aborted);
-      if (outcome?.fault) setback ??= outcome;
+      const outcome = await fetchTile(part.url, tile, {
+        stillWants: () => !setback && !stop.aborted,
+        onSetback: (first) => (setback ??= first),
+      });
       return { layer: part.layer, tile, outcome };
     },
   );

@@ -2,13 +2,21 @@ import { createStore } from 'zustand/vanilla';
 import { checkReserve, newArea, withTile, type ChartArea } from '../../lib/tiles/area';
 import { ChartError, faultOf } from '../../lib/tiles/fault';
 import type { Layer } from '../../lib/tiles/layers';
-import { pictureOf, placeOf, spansOfColumns } from '../../lib/tiles/mbtiles';
+import { placeOf, spansOfColumns } from '../../lib/tiles/mbtiles';
 import { files } from '../device/files';
 import { picker } from '../device/picker';
 import { newId } from '../newId';
 import { createProgressSaver, startJob } from './jobs';
 import { dropArea, reportFailure, saveArea, switchOn } from './library';
-import { ALL_TILES, closeMbtiles, fileFaultOf, openMbtiles, type Mbtiles, type TileRow } from './mbtilesFile';
+import {
+  ALL_TILES,
+  closeMbtiles,
+  fileFaultOf,
+  openMbtiles,
+  pictureIn,
+  type Mbtiles,
+  type TileRow,
+} from './mbtilesFile';
 import { layerFolder, storeTile } from './tileFiles';
 
 const TILES_BETWEEN_SPACE_CHECKS = 200;
@@ -29,7 +37,7 @@ async function unpack(file: Mbtiles, from: ChartArea, choices: ImportChoices, st
   for await (const row of file.sql.getEachAsync<TileRow>(ALL_TILES)) {
     if (stop.aborted) return;
     if (area.doneCount % TILES_BETWEEN_SPACE_CHECKS === 0) checkReserve(await files.freeBytes());
-    const picture = pictureOf(row.data);
+    const picture = pictureIn(row);
     await storeTile(layerFolder(area.id, layer), placeOf(row, rowsFromNorth), picture);
     area = withTile(area, layer, row.z, picture);
     await saveProgress(area);

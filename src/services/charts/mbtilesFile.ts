@@ -19,7 +19,8 @@ const WORDS_CHARS = 120;
 
 export type TileRow = FileTile & { data: unknown };
 /** `tiles` may be a view, and may have no index: so it is only ever read straight through. */
-export const ALL_TILES = 'SELECT zoom_level z, tile_column x, tile_row "row", tile_data data FROM tiles';
+export const ALL_TILES = `SELECT zoom_level z, tile_column x, tile_row "row", ${chartFile.blob.select('tile_data')} data FROM tiles`;
+export const pictureIn = ({ data }: TileRow) => pictureOf(chartFile.blob.read(data));
 
 /** A raster chart file that is open and fit to import. */
 export type Mbtiles = {
@@ -72,9 +73,11 @@ async function inspect(sql: ChartFileSql, fileName: string): Promise<Mbtiles> {
   const rows = await sql.getAllAsync<TileRow>(
     `${ALL_TILES} WHERE zoom_level = ${previewZoom(columns)} AND length(tile_data) > 0 LIMIT ${SAMPLE_TILES}`,
   );
-  const samples = rows.map(({ data, ...tile }) => ({
-    ...tile,
-    uri: dataUriOf(pictureOf(data) as Uint8Array),
+  const samples = rows.map((tile) => ({
+    z: tile.z,
+    x: tile.x,
+    row: tile.row,
+    uri: dataUriOf(pictureIn(tile) as Uint8Array),
   }));
   const neededBytes = sumBy(columns, 'bytes') + (tileCount * BLOCK_BYTES) / 2;
   checkSize(tileCount, neededBytes, await files.freeBytes());

@@ -2,7 +2,7 @@ import memoize from 'lodash/memoize';
 import pLimit from 'p-limit';
 import { hostOf, tileUrl } from '../../lib/tiles/address';
 import type { ChartFault } from '../../lib/tiles/fault';
-import { backOffMs, outcomeOf, type Outcome } from '../../lib/tiles/reply';
+import { backOffMs, outcomeOf, type Outcome, type Setback } from '../../lib/tiles/reply';
 import type { TileId } from '../../lib/tiles/tileSource';
 import { requestTile } from '../device/tileRequest';
 
@@ -13,6 +13,9 @@ type Server = {
   /** Set by a 429 or 503, and cleared by any other answer. */
   rest: { fault: ChartFault; notBefore: number; times: number } | null;
 };
+
+/** `onSetback` is called before the next request takes its turn, so that a refusal is not followed by more. */
+type Caller = { stillWants: () => boolean; onSetback: (setback: Setback) => void };
 
 const serverAt = memoize((_host: string): Server => ({ inTurn: pLimit(CONNECTIONS), rest: null }));
 
@@ -37,7 +40,12 @@ async function ask(server: Server, url: string): Promise<Outcome> {
  * Downloads, previews and the chart all come through here, so they share a server's two connections and all keep
  * away while it has asked for a rest. Null if the tile is no longer wanted when its turn comes.
  */
-export function fetchTile(url: string, tile: TileId, stillWanted = () => true): Promise<Outcome | null> {
+export function fetchTile(url: string, tile: TileId, caller?: Caller): Promise<Outcome | null> {
   const server = serverAt(hostOf(url));
-  return server.inTurn(() => (stillWanted() ? (restOf(server) ?? ask(server, tileUrl(url, tile))) : null));
+  return server.inTurn(async () => {
+    if (caller && !caller.stillWants()) return null;
+    const outcome = restOf(server) ?? (await ask(server, tileUrl(url, tile)));
+    if (outcome.fault) caller?.onSetback(outcome);
+    return outcome;
+  });
 }

@@ -31,8 +31,10 @@ const sourceAt = memoize((url: string) => ({
 async function refresh(url: string, tile: TileId, path: string) {
   const source = sourceAt(url);
   const giveUpAt = Date.now() + WANTED_FOR_MS;
-  const outcome = await fetchTile(url, tile, () => Date.now() < giveUpAt && Date.now() >= source.restUntil);
-  if (outcome?.fault) source.restUntil = Date.now() + REST_AFTER_FAULT_MS;
+  const outcome = await fetchTile(url, tile, {
+    stillWants: () => Date.now() < giveUpAt && Date.now() >= source.restUntil,
+    onSetback: () => (source.restUntil = Date.now() + REST_AFTER_FAULT_MS),
+  });
   if (!outcome || outcome.fault) return false;
   const { picture, freshUntil } = outcome;
   await (picture ? files.write(path, picture) : files.remove(path));

@@ -9,6 +9,8 @@ export type ChartFileSql = Pick<SQLiteDatabase, 'execAsync' | 'getAllAsync' | 'g
 /** One picked SQLite file at a time, on a connection of its own, so that no watch waits behind it. */
 export type ChartFile = {
   open: (picked: Picked) => Promise<ChartFileSql>;
+  /** How to select a blob column, and how to get its bytes from what comes back. */
+  blob: { select: (column: string) => string; read: (value: unknown) => unknown };
   /** Deletes the app's copy, once it is closed or if a crash left one. */
   discard: () => Promise<void>;
 };
@@ -30,5 +32,6 @@ export const chartFile: ChartFile = {
     }
     return openDatabaseAsync(NAME, { useNewConnection: true }, folder.uri);
   },
+  blob: { select: (column) => column, read: (value) => value },
   discard: () => files.remove(FOLDER),
 };
