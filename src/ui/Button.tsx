@@ -1,6 +1,6 @@
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import type { Palette } from '../theme/palettes';
-import { CORNER, SPACE } from '../theme/sizes';
+import { CORNER, FIXED_ROW_FONT_SCALE, SPACE } from '../theme/sizes';
 import { usePalette } from '../theme/theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -52,7 +52,14 @@ export function Button({
       {...rest}
     >
       {icon && <Icon name={icon} ink={ink} size={huge ? 28 : 20} />}
-      <Text kind={huge ? 'title' : 'strong'} role="none" ink={ink} centred style={styles.label}>
+      <Text
+        kind={huge ? 'title' : 'strong'}
+        role="none"
+        ink={ink}
+        centred
+        maxFontSizeMultiplier={look === 'plain' ? FIXED_ROW_FONT_SCALE : undefined}
+        style={styles.label}
+      >
         {label}
       </Text>
     </Touchable>

@@ -29,7 +29,9 @@ export function ChartFrame({ chart, actions, chartShare = '45%', children }: Pro
       <View style={[styles.fill, !beside && { minHeight: cramped ? TOUCH_DP : chartShare }]}>{chart}</View>
       <View style={[beside ? styles.panel : styles.dock, { borderColor: divider }]}>
         <FormScroll inside={styles.inside}>{children}</FormScroll>
-        {!!actions && <View style={[styles.inside, styles.actions]}>{actions}</View>}
+        {!!actions && (
+          <View style={[styles.inside, styles.actions, { borderColor: divider }]}>{actions}</View>
+        )}
       </View>
     </View>
   );
@@ -39,7 +41,7 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   row: { flexDirection: 'row' },
   dock: { flexShrink: 1, borderTopWidth: 1 },
-  panel: { width: '30%', minWidth: 340, maxWidth: 400, borderLeftWidth: 1 },
+  panel: { width: '30%', minWidth: 364, maxWidth: 400, borderLeftWidth: 1 },
   inside: { paddingHorizontal: SPACE.md, paddingVertical: SPACE.sm, gap: SPACE.sm },
-  actions: { paddingTop: 0 },
+  actions: { borderTopWidth: 1 },
 });

@@ -31,7 +31,7 @@ const ICONS: Partial<Record<AlarmKind, IconName>> = {
 function Banner({ alarm, reason }: { alarm: Alarm; reason?: string | null }) {
   return (
     <>
-      <Header title={t(alarm.practice ? 'alarms.practice' : 'common.alarm')} />
+      <Header title={t(alarm.practice ? 'anchor.practice.alarm' : 'common.alarm')} />
       <Stack
         gap="xs"
         role="alert"
@@ -107,8 +107,8 @@ export function WatchAlarm({ alarm, others }: Props) {
     <>
       <Banner alarm={alarm} reason={reason} />
       <ChartFrame chart={<AlarmChart session={session} />} chartShare="30%" actions={actions}>
-        <Troubles others={others} />
         <AlarmFigures session={session} rangT={alarm.dueT} />
+        <Troubles others={others} />
       </ChartFrame>
     </>
   );

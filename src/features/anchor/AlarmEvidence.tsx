@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { t } from '../../i18n';
-import { writeKnots, writeLength, writeSpan, writeWind } from '../../i18n/write';
+import { writeLength, writeNumber, writeSpan, writeWind } from '../../i18n/write';
 import type { AlarmKind } from '../../lib/alarms/board';
 import type { AnchorSession } from '../../lib/anchor/session';
 import { useAnchor } from '../../store/anchor';
@@ -64,8 +64,8 @@ export function AlarmFigures({ session, rangT }: { session: AnchorSession; rangT
         <DistanceReadout radiusM={session.radiusM} />
         <Readout
           label={t('anchor.alarm.speed')}
-          value={writeKnots(lying?.fix.sogKn)}
-          unit={t('anchor.alarm.overGround')}
+          value={writeNumber(lying?.fix.sogKn, 1)}
+          unit={t('common.unit.kn')}
         />
         <GpsReadout />
       </Inline>

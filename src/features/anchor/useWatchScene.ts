@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 import { anchorOf, swingRadiusM, type Ground } from '../../lib/anchor/ground';
+import { moveToOffer } from '../../lib/anchor/offer';
 import type { AnchorSession } from '../../lib/anchor/session';
 import { useAnchor } from '../../store/anchor';
 import { useUnits } from '../../store/settings';
@@ -23,7 +24,7 @@ export function useWatchScene(session: AnchorSession, window: TrailWindow, draft
       limitScene(draft ? { ...session, sector: null } : session, unit, tone),
       draft && limitScene(draft, unit, 'preview'),
       trailScene(trail, window),
-      found && foundScene(found),
+      found && foundScene(found, !!moveToOffer(draft ?? session, found)),
       lastFix && boatScene(lastFix, live, anchor),
       anchorScene(anchor, !!draft),
     );

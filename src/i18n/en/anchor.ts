@@ -123,7 +123,6 @@ export const anchor = {
     sector: '{{distance}} {{wind}} of the anchor',
     creep: '{{distance}} beyond her swing, moving {{wind}} for {{span}}',
     lost: 'No usable fix for {{span}}. The boat is not being watched.',
-    overGround: 'over ground',
     speed: 'Speed',
     jump: 'This looks like a GPS jump: no boat moves so fast. Check the trail.',
     jumpOffer: 'That looked like a GPS jump. Ignore jumps?',
@@ -134,6 +133,7 @@ export const anchor = {
   practice: {
     start: 'Practice',
     label: 'Practice, not your boat',
+    alarm: 'Practice alarm',
     wind: 'Shift the wind',
     drag: 'Drag',
     hold: 'Hold',

@@ -103,9 +103,12 @@ export const ghostScene = (at: LatLon, anchor: LatLon): Scene => ({
   ],
 });
 
-export const foundScene = (found: FoundAnchor): Scene => ({
+/** Its cross is drawn only `apart` from the mark, which it would otherwise clutter. */
+export const foundScene = (found: FoundAnchor, apart: boolean): Scene => ({
   circles: [{ id: 'found', centre: found, radiusM: found.withinM, ink: 'caution', widthDp: 1, dashed: true }],
-  markers: [{ id: 'found', at: found, symbol: 'cross', ink: 'caution', name: t('anchor.chart.found') }],
+  markers: apart
+    ? [{ id: 'found', at: found, symbol: 'cross', ink: 'caution', name: t('anchor.chart.found') }]
+    : [],
 });
 
 /** Four points that make a framing hold a whole circle. */

@@ -11,24 +11,27 @@ import type { TackleForm } from './tackleForm';
 export function TackleFields({ form, names }: { form: TackleForm; names: (keyof Tackle)[] }) {
   const unit = useUnits().length;
   return (
-    <Inline align="flex-start">
-      {names.map((name) => (
-        <NumberField
-          key={name}
-          grow
-          unit={unit}
-          label={t(`anchor.field.${name}`)}
-          {...(name === 'depthM' ? form.depthField : form.field(name))}
-        />
-      ))}
-    </Inline>
+    <>
+      <Inline align="flex-start">
+        {names.map((name) => (
+          <NumberField
+            key={name}
+            grow
+            unit={unit}
+            label={t(`anchor.field.${name}`)}
+            {...(name === 'depthM' ? form.depthField : form.field(name))}
+          />
+        ))}
+      </Inline>
+      {form.tooShort && names.includes('rodeM') && <Notice tone="danger" text={t('anchor.setup.tooShort')} />}
+    </>
   );
 }
 
 export function RadiusSum({ form: { tackle, tooShort } }: { form: TackleForm }) {
   const unit = useUnits().length;
   const write = (metres: number | null) => writeLength(metres, unit, 1);
-  if (tooShort) return <Notice tone="danger" text={t('anchor.setup.tooShort')} />;
+  if (tooShort) return null;
   return (
     <Inline>
       <Stack gap="xs" grow>
