@@ -2,14 +2,14 @@ import { useEffect, useEffectEvent } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
 /** Takes over Android's back button while mounted. The last to mount wins. */
-export function useBackButton(onBack: () => unknown) {
+export function useBackButton(onBack: () => unknown, wanted = true) {
   const back = useEffectEvent(onBack);
   useEffect(() => {
-    if (Platform.OS !== 'android') return;
+    if (Platform.OS !== 'android' || !wanted) return;
     const listener = BackHandler.addEventListener('hardwareBackPress', () => {
       back();
       return true;
     });
     return () => listener.remove();
-  }, []);
+  }, [wanted]);
 }

@@ -89,8 +89,10 @@ test('two fixes in a no-go sector set by its handles ring', async () => {
 test('the alarm stays on when she swings back, says when it was a jump, and then offers to ignore jumps', async () => {
   await dropAnchor();
   await fixes(12, { metres: 20, speed: 0 });
+  await setAppState('background');
   await nextFix({ metres: 65, speed: 0 });
   await nextFix({ metres: 20, speed: 0 });
+  await setAppState('active');
   expect(loopsPlaying()).toEqual(['foghorn']);
   expect(screen.getByText(/is back inside/)).toBeTruthy();
   expect(screen.getByText(/looks like a GPS jump/)).toBeTruthy();
@@ -169,7 +171,10 @@ test('the swing finds an anchor that was marked 14 m out, and one tap moves the 
   await dropAnchor({ Margin: '15' });
   const anchor = pointAt(ANCHORAGE, 45, 14);
   await setAppState('background');
-  await fixes(720, (i) => ({ from: anchor, metres: 33, bearing: 300 + i / 3 }));
+  for (let i = 0; i < 120; i++) {
+    await wait(25);
+    await nextFix({ from: anchor, metres: 33, bearing: 300 + 2 * i });
+  }
   await setAppState('active');
   expect(phone.notifications.shown).toEqual([]);
   await tap(/^The swing puts the anchor 1\d m NE\. Move it\?$/);
@@ -180,7 +185,7 @@ test('the swing finds an anchor that was marked 14 m out, and one tap moves the 
 test('the early warning rings inside the circle with its own sound and reason, and an answer ends it', async () => {
   await dropAnchor({ Margin: '50' });
   await setAppState('background');
-  await fixes(360, (i) => ({ metres: 33, bearing: 8 * Math.sin(i / 4) }));
+  await fixes(240, (i) => ({ metres: 33, bearing: 8 * Math.sin(i / 4) }));
   for (let metres = 33; metres < 70 && !loopsPlaying().length; metres += 0.5) await nextFix({ metres });
   await setAppState('active');
   expect(loopsPlaying()).toEqual(['pips']);

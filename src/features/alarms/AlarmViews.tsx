@@ -107,7 +107,7 @@ export function WatchAlarm({ alarm, others }: Props) {
     <>
       <Banner alarm={alarm} reason={reason} />
       <ChartFrame chart={<AlarmChart session={session} />} chartShare="30%" actions={actions}>
-        <AlarmFigures session={session} rangT={alarm.dueT} />
+        <AlarmFigures session={session} kind={alarm.kind} />
         <Troubles others={others} />
       </ChartFrame>
     </>

@@ -1,4 +1,3 @@
-import { useEffect } from 'react';
 import { t } from '../../i18n';
 import { writeLength, writeNumber, writeSpan, writeWind } from '../../i18n/write';
 import type { AlarmKind } from '../../lib/alarms/board';
@@ -10,7 +9,7 @@ import { Notice } from '../../ui/Notice';
 import { Readout } from '../../ui/Readout';
 import { Inline } from '../../ui/Stack';
 import { SeaChart } from '../charts/SeaChart';
-import { noteJump, useJumpOffer } from './jumpOffer';
+import { useRangOnJump } from './jumpOffer';
 import { useWatchExits } from './useWatchExits';
 import { useWatchScene } from './useWatchScene';
 import { useWatchStatus } from './useWatchStatus';
@@ -48,18 +47,12 @@ export function AlarmChart({ session }: { session: AnchorSession }) {
   return <SeaChart still scene={scene} framing={{ key: 'alarm', points }} />;
 }
 
-export function AlarmFigures({ session, rangT }: { session: AnchorSession; rangT: number }) {
+export function AlarmFigures({ session, kind }: { session: AnchorSession; kind: AlarmKind }) {
   const { lying } = useWatchStatus();
-  const jumping = useAnchor((state) => !!state.watch?.looksLikeJump);
-  // A jump is soon over, but the skipper that it woke still needs to be told.
-  useEffect(() => noteJump(null), [rangT]);
-  useEffect(() => {
-    if (jumping) noteJump(session.id);
-  }, [jumping, rangT, session.id]);
-  const jumped = useJumpOffer(session.id);
+  const jumped = useRangOnJump() && (kind === 'drag' || kind === 'sector');
   return (
     <>
-      {(jumping || jumped) && <Notice tone="caution" text={t('anchor.alarm.jump')} />}
+      {jumped && <Notice tone="caution" text={t('anchor.alarm.jump')} />}
       <Inline>
         <DistanceReadout radiusM={session.radiusM} />
         <Readout

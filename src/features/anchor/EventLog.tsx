@@ -14,7 +14,10 @@ const NOTICEABLE_M = 0.05;
 
 function wordsFor(event: AnchorEvent, unit: LengthUnit) {
   if (event.kind === 'gap') return t('anchor.event.gap', { span: writeSpan(event.untilT - event.t) });
-  if (event.kind !== 'adjust') return t(`anchor.event.${event.kind}`);
+  if (event.kind !== 'adjust') {
+    const alarm = t(`anchor.event.${event.kind}`);
+    return event.jump ? t('anchor.event.jump', { alarm }) : alarm;
+  }
   const [from, to] = [anchorOf(event.before), anchorOf(event.after)];
   const [beforeM, afterM, movedM] = [
     swingRadiusM(event.before),

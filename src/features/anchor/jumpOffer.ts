@@ -1,17 +1,23 @@
-import { create } from 'zustand';
 import { t } from '../../i18n';
 import { changeSettings } from '../../services/settings';
+import { useAnchor } from '../../store/anchor';
 import { useSettings } from '../../store/settings';
 import { toast } from '../../ui/toast';
 
-const useJumpedSession = create<{ id: string | null }>(() => ({ id: null }));
+/**
+ * Whether the last alarm rang on what looked like a GPS jump. It is read from the record, since a jump is over before
+ * the skipper is awake. A boat that has stayed outside since has outlived that excuse.
+ */
+export const useRangOnJump = () =>
+  useAnchor(({ events, watch }) => {
+    const rang = events.findLast((event) => event.kind === 'drag' || event.kind === 'sector');
+    const stayedOut = (watch?.drift.dragging || watch?.drift.inSector) && !watch.looksLikeJump;
+    return !!rang && 'jump' in rang && !!rang.jump && !stayedOut;
+  });
 
-/** Notes that this watch's latest alarm did, or did not, look like a GPS jump. */
-export const noteJump = (id: string | null) => useJumpedSession.setState({ id });
-
-export function useJumpOffer(sessionId: string) {
+export function useJumpOffer() {
   const ignored = useSettings((settings) => settings.ignoreJumps);
-  return useJumpedSession().id === sessionId && !ignored;
+  return useRangOnJump() && !ignored;
 }
 
 export async function ignoreJumps() {

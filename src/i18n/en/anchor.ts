@@ -87,6 +87,7 @@ export const anchor = {
     ready: 'Ready for the night',
     readySummary: 'Permissions, battery, volume and a rehearsal',
     found: 'The swing puts the anchor {{distance}} {{wind}}. Move it?',
+    gap: 'Unwatched {{from}} to {{until}}',
     lastFix: 'Last good fix {{age}}',
     log: 'This watch',
   },
@@ -162,6 +163,7 @@ export const anchor = {
   event: {
     armed: 'Watch started',
     drag: 'Drag alarm',
+    jump: '{{alarm}}, like a GPS jump',
     sector: 'No-go sector alarm',
     creep: 'Early warning',
     gap: 'Unwatched for {{span}}',

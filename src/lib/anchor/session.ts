@@ -19,12 +19,14 @@ export type AnchorSession = Ground & {
   practice: boolean;
 };
 
-export type AnchorEvent = { t: number } & (
-  | { kind: 'drag' | 'sector' | 'creep' }
-  /** Unwatched from `t`. */
-  | { kind: 'gap'; untilT: number }
-  | { kind: 'adjust'; before: Ground; after: Ground }
-);
+export type AnchorEvent = { t: number } &
+  /** `jump`: the fix that rang lay where no boat could have got to. */
+  (
+    | { kind: 'drag' | 'sector' | 'creep'; jump?: boolean }
+    /** Unwatched from `t`. */
+    | { kind: 'gap'; untilT: number }
+    | { kind: 'adjust'; before: Ground; after: Ground }
+  );
 
 export const isArmed = (session: AnchorSession | null) =>
   session?.state === 'watching' || session?.state === 'alarming';

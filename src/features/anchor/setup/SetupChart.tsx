@@ -3,6 +3,7 @@ import { writeClock, writeLength } from '../../../i18n/write';
 import { markAt, swingRadiusM } from '../../../lib/anchor/ground';
 import { isFresh } from '../../../lib/fix/fix';
 import type { LatLon } from '../../../lib/geo/sphere';
+import { hasLapsed } from '../../../services/anchor/state';
 import { useUnits } from '../../../store/settings';
 import { Chip } from '../../../ui/Chip';
 import { attempt } from '../../../ui/attempt';
@@ -62,7 +63,7 @@ export function SetupChart({ setup }: { setup: Setup }) {
           label={
             mark
               ? t('anchor.setup.marked', { time: writeClock(session.droppedAt) })
-              : t('anchor.setup.reAnchoring')
+              : t(hasLapsed(session) ? 'anchor.status.marked' : 'anchor.setup.reAnchoring')
           }
         />
       )}

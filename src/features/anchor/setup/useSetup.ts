@@ -7,7 +7,7 @@ import { isFresh } from '../../../lib/fix/fix';
 import { metresBetween, type LatLon } from '../../../lib/geo/sphere';
 import { askForTheNight } from '../../../services/anchor/askForTheNight';
 import { armWatch, markAnchor } from '../../../services/anchor/commands';
-import { anchorState } from '../../../services/anchor/state';
+import { anchorState, hasLapsed } from '../../../services/anchor/state';
 import { useAnchor } from '../../../store/anchor';
 import { useBoat } from '../../../store/boat';
 import { useSettings } from '../../../store/settings';
@@ -37,7 +37,7 @@ function usePrefilledForm() {
   const form = useTackleForm({ rodeM, depthM, bowHeightM, lengthM, marginM }, given?.soundedAt ?? null);
 
   const prefill = useTidePrefill();
-  const tideOnly = form.soundedAt === null && !given ? prefill : null;
+  const tideOnly = form.soundedAt === null ? prefill : null;
   const tideM = tideOnly && round(tideOnly.heightM, 1);
   const set = useEffectEvent((name: keyof Tackle, value: number | null) => form.set(name, value));
   useEffect(() => {
@@ -67,6 +67,7 @@ export function useSetup(onArmed: (sessionId: string) => void) {
   // After "Re-anchor" the session still holds the old mark, until the new drop.
   const awaitingDrop =
     !session ||
+    hasLapsed(session) ||
     (!!session.previousId &&
       (!previous || metresBetween(anchorOf(previous.session), anchorOf(session)) === 0));
   const mark = awaitingDrop ? null : anchorOf(session);

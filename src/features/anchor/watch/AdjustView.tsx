@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { t } from '../../../i18n';
 import { writeLength } from '../../../i18n/write';
@@ -10,6 +11,7 @@ import { Button } from '../../../ui/Button';
 import { RowCard } from '../../../ui/Card';
 import { ChartFrame } from '../../../ui/ChartFrame';
 import { Chip } from '../../../ui/Chip';
+import { confirmDiscard } from '../../../ui/confirm';
 import { Page } from '../../../ui/Page';
 import { Row, SwitchRow } from '../../../ui/Row';
 import { Inline } from '../../../ui/Stack';
@@ -36,7 +38,7 @@ export function AdjustView({ session, onClose }: { session: AnchorSession; onClo
   const [byBearing, setByBearing] = useState(false);
   const boat = useWatchStatus().lying?.fix ?? null;
   const unit = useUnits().length;
-  useBackButton(onClose);
+  useBackButton(async () => (!form.dirty || (await confirmDiscard())) && onClose(), useIsFocused());
 
   const tackle = form.tackle ?? session;
   const radiusM = swingRadiusM(tackle);

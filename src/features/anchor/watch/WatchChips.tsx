@@ -1,5 +1,6 @@
+import { useState } from 'react';
 import { t } from '../../../i18n';
-import { writeAge, writeLength, writeWind } from '../../../i18n/write';
+import { writeAge, writeClock, writeLength, writeWind } from '../../../i18n/write';
 import { markAt } from '../../../lib/anchor/ground';
 import { moveToOffer } from '../../../lib/anchor/offer';
 import type { AnchorSession } from '../../../lib/anchor/session';
@@ -29,6 +30,15 @@ function FoundOffer({ session }: { session: AnchorSession }) {
   );
 }
 
+/** The latest time that went unwatched, until the skipper taps it away. */
+function GapChip() {
+  const gap = useAnchor((state) => state.events.findLast((event) => event.kind === 'gap'));
+  const [seenT, setSeenT] = useState<number>();
+  if (!gap || gap.t === seenT) return null;
+  const label = t('anchor.watch.gap', { from: writeClock(gap.t), until: writeClock(gap.untilT) });
+  return <Chip tone="caution" label={label} onPress={() => setSeenT(gap.t)} />;
+}
+
 function LastFixChip() {
   const { status, now } = useWatchStatus();
   const usableT = useAnchor((state) => state.watch?.usableT);
@@ -44,7 +54,7 @@ function TideChip({ tide }: { tide: AnchorTide | null }) {
 }
 
 export function WatchChips({ session, tide }: { session: AnchorSession; tide: AnchorTide | null }) {
-  const jumpOffered = useJumpOffer(session.id);
+  const jumpOffered = useJumpOffer();
   return (
     <>
       {session.practice ? (
@@ -55,6 +65,7 @@ export function WatchChips({ session, tide }: { session: AnchorSession; tide: An
       <LastFixChip />
       <StormBanner compact />
       <TideChip tide={tide} />
+      <GapChip />
       {jumpOffered ? (
         <Chip label={t('anchor.alarm.jumpOffer')} onPress={ignoreJumps} />
       ) : (
