@@ -27,11 +27,11 @@ export const VARIATIONS = [
   'no-speed',
   'every-30-s',
 ] as const;
-export type Variation = (typeof VARIATIONS)[number];
+type Variation = (typeof VARIATIONS)[number];
 
 type Script = { drags: boolean; variation?: Variation; nightS?: number; dragMs?: number };
 /** For scoring only. `draggedM` has one entry for each step, and `anchor` is where it was set. */
-export type Truth = { anchor: LatLon; dragS: number | null; draggedM: number[] };
+type Truth = { anchor: LatLon; dragS: number | null; draggedM: number[] };
 
 function rollTackle(dice: Dice, variation: Variation): Tackle {
   const lengthM = round(dice.between(8, 15), 1);

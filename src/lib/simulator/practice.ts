@@ -48,8 +48,6 @@ const SHIFT_DEG_PER_STEP = 6;
 /** Far faster than most real drags, because someone is waiting to see it. */
 const DRAG_MS = 0.8;
 
-export type PracticeBoat = ReturnType<typeof createPracticeBoat>;
-
 export function createPracticeBoat(seed: number, startT: number) {
   const dice = createDice(seed);
   const [gust, flawDeg] = [dice.straying(0.1, 60), dice.straying(3, 120)];

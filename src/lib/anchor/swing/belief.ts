@@ -5,7 +5,7 @@ export type Belief<Name extends string> = {
   covariance: Record<Name, Record<Name, number>>;
 };
 /** A weighted sum of the quantities; those left out count for nothing. */
-export type Weights<Name extends string> = Partial<Record<Name, number>>;
+type Weights<Name extends string> = Partial<Record<Name, number>>;
 
 const namesIn = <Name extends string>(record: Weights<Name>) => Object.keys(record) as Name[];
 
@@ -55,7 +55,7 @@ export function observe<Name extends string>(
 }
 
 /** The quantity becomes `kept` times itself, plus `added`, plus something unknown of this variance. */
-export type Change = { kept?: number; added?: number; variance: number };
+type Change = { kept?: number; added?: number; variance: number };
 
 export function evolve<Name extends string>(
   { guess, covariance }: Belief<Name>,

@@ -76,7 +76,7 @@ export const edgeDoubtM = (circle: Circle, at: Offset) =>
   Math.sqrt(varianceOf(circle, edgeToward(circle, at)));
 
 /** Where she lay, and what had happened since the lesson before. */
-export type Lesson = { at: Offset; elapsedS: number; movedM: number; paceMs: number; wanderM: number };
+type Lesson = { at: Offset; elapsedS: number; movedM: number; paceMs: number; wanderM: number };
 
 function aged(circle: Circle, tackle: Tackle, { elapsedS, movedM, paceMs, wanderM }: Lesson) {
   const usualM = usualSlackM(tackle, paceMs);

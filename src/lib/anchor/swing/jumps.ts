@@ -89,10 +89,12 @@ export function stepJumps(jumps: Jumps, seen: Sighting): Jumps {
   const jump = jumps.jump
     ? followJump(jumps.jump, last, seen, leap)
     : leap && { sinceT: t, from: last.at, error: leap, peakM: surpriseM, runningS: 0, believed: false };
+  // A leap says nothing of her way, and when the leaping is over she is taken to be at rest.
+  const wayInLeap = jump ? way : NO_OFFSET;
   const ordinary = !leap && elapsedS < UNSEEN.afterS;
   return {
     last: { t, at },
-    way: leap && !jump?.believed ? (jump ? way : NO_OFFSET) : scaled(step, 1 / elapsedS),
+    way: leap && !jump?.believed ? wayInLeap : scaled(step, 1 / elapsedS),
     roughnessM2: ordinary ? roughnessM2 + ROUGHNESS_GAIN * (surpriseM ** 2 - roughnessM2) : roughnessM2,
     jump,
   };

@@ -1,7 +1,7 @@
 import { HOUR_MS, MINUTE_MS } from '../../units/time';
 
-/** In standard deviations. A night holds a few hundred independent errors, and one in a hundred reaches this. */
-const WARNING_DOUBTS = 3.4;
+/** In standard deviations. A night holds a few hundred independent errors, and under one night in a hundred reaches this. */
+const WARNING_DOUBTS = 3.75;
 /** Beyond this nothing is learned, in case it is a drag. */
 const SUSPECT_DOUBTS = 3;
 /** Less than this is a walk from the saloon to the cockpit. */
@@ -14,7 +14,7 @@ const OUTLASTS_JUMP_MS = MINUTE_MS;
 const BITTEN_MS = HOUR_MS;
 
 /** How far she lies beyond her learned swing, and one standard deviation of that figure. */
-export type Reading = { t: number; beyondM: number; doubtM: number; traced: boolean };
+type Reading = { t: number; beyondM: number; doubtM: number; traced: boolean };
 
 export type Warning = {
   /** When she was last within the doubt of her swing, and last short of the limit. */
