@@ -30,7 +30,7 @@ export function clearingOf(
   size: Size,
   covered: { top: number; bottom: number; controls: boolean },
 ): Clearing {
-  const top = Math.min(covered.top, size.height / 4);
+  const top = Math.min(covered.top, size.height / 6);
   const right = covered.controls ? TOUCH_DP + SPACE.sm : 0;
   return {
     width: size.width - right,

@@ -3,7 +3,7 @@ import { interpolateColor } from 'react-native-reanimated';
 import { PALETTES, type ThemeName } from '../theme/palettes';
 import { useThemeName } from '../theme/theme';
 
-export const blend = (from: string, to: string, share: number) =>
+const blend = (from: string, to: string, share: number) =>
   interpolateColor(share, [0, 1], [from, to], 'RGB', { gamma: 1 });
 
 /** The chart's own colours are blends of the palette's, so night stays red and black. */

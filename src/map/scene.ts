@@ -44,7 +44,7 @@ export type Marker = {
 /** At night paper turns black and ink red; a `photo` keeps its darks dark. A new `source` is asked afresh. */
 export type TileLayer = { id: string; source: TileSource; credit: string; photo?: boolean };
 /** SVG paths in a tile's own 256 × 256 square, bottom first. */
-export type OverviewShape = { fill: 'land' | 'shelf' | 'slope' | 'deep'; path: string };
+type OverviewShape = { fill: 'land' | 'shelf' | 'slope' | 'deep'; path: string };
 export type Overview = { maxZoom: number; credit: string; shapesFor: (tile: TileId) => OverviewShape[] };
 
 /** What is on the chart, bottom first. Both renderers draw it; unchanged items should keep their identity. */

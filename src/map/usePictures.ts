@@ -4,7 +4,7 @@ import { findPicture, type Cell, type Picture } from './cells';
 import type { TileLayer } from './scene';
 
 /** A layer's picture of a cell: null when it has none, undefined until it has answered. */
-export type Pictures = (layer: TileLayer, cell: Cell) => Picture | null | undefined;
+type Pictures = (layer: TileLayer, cell: Cell) => Picture | null | undefined;
 
 const keyOf = (layer: TileLayer, cell: Cell) => `${layer.id} ${cell.key}`;
 

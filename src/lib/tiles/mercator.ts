@@ -4,8 +4,6 @@ import { EARTH_RADIUS_M, RAD, wrapSigned, type LatLon } from '../geo/sphere';
 import type { TileId } from './tileSource';
 
 export const TILE_DP = 256;
-/** Where Web Mercator's square world ends. */
-export const LIMIT_LAT = 85.0511287798;
 
 /** On the unit square: x east from 180° W, y south from the northern limit. Beyond it, x repeats the world. */
 export type WorldPoint = { x: number; y: number };
