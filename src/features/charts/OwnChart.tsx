@@ -1,10 +1,10 @@
-import { memo, useMemo } from 'react';
+import { useMemo } from 'react';
 import { useLivePosition } from '../../hooks/useLivePosition';
 import { t } from '../../i18n';
 import type { Fix } from '../../lib/fix/fix';
 import { rimOf } from '../../lib/tiles/area';
 import type { Camera, Framing, Marker } from '../../map/scene';
-import { useLibrary } from '../../store/charts';
+import { useLayerSources, useLibrary } from '../../store/charts';
 import { useOwnPosition } from '../../store/position';
 import { useRecorder } from '../../store/tracks';
 import { Chip } from '../../ui/Chip';
@@ -13,6 +13,7 @@ import { writeTrackMiles } from '../tracks/words';
 import { BOAT_ZOOM, showSubject, useChartView } from './chartView';
 import { SeaChart } from './SeaChart';
 import { useAreaOutlines } from './useAreaOutlines';
+import { DEEPEST_OVERVIEW_ZOOM } from './useOverview';
 
 const remember = (camera: Camera) => useChartView.setState({ camera });
 
@@ -36,7 +37,7 @@ function useSubject() {
   }, [area, saved, showings]);
 }
 
-const DrawnChart = memo(function DrawnChart({ live }: { live: boolean }) {
+function DrawnChart({ live }: { live: boolean }) {
   const latestUsable = useOwnPosition((position) => position.latestUsable);
   const track = useRecorder(({ recording }) => recording?.track);
   const subject = useSubject();
@@ -49,9 +50,13 @@ const DrawnChart = memo(function DrawnChart({ live }: { live: boolean }) {
     }),
     [outlines, subject, recorded, latestUsable, live],
   );
+  // With no tiles to show, the closer view would be nothing but grid.
+  const zoom = useLayerSources((sources) =>
+    Object.values(sources).some(Boolean) ? BOAT_ZOOM : DEEPEST_OVERVIEW_ZOOM,
+  );
   const following = useMemo<Framing | null>(
-    () => latestUsable && { key: 'boat', follow: latestUsable, zoom: BOAT_ZOOM },
-    [latestUsable],
+    () => latestUsable && { key: 'boat', follow: latestUsable, zoom },
+    [latestUsable, zoom],
   );
   return (
     <SeaChart scene={scene} framing={subject?.framing ?? following} onRegionChange={remember}>
@@ -65,9 +70,11 @@ const DrawnChart = memo(function DrawnChart({ live }: { live: boolean }) {
       )}
     </SeaChart>
   );
-});
+}
 
 /** The Chart tab's chart. It follows the boat until the skipper moves it, or asks to see a track or an area. */
 export function OwnChart() {
-  return <DrawnChart live={useLivePosition().fix !== null} />;
+  const live = useLivePosition().fix !== null;
+  // Keeps the clock's ticks from the chart. Not `memo`, under which React 19.2 leaves `useRecords` its first arguments.
+  return useMemo(() => <DrawnChart live={live} />, [live]);
 }

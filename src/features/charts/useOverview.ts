@@ -5,7 +5,7 @@ import { overviewShapes, type OverviewData } from '../../lib/tiles/overview';
 import type { Overview } from '../../map/scene';
 
 /** Past this, the coast's error is wider than a swinging circle. */
-const DEEPEST_OVERVIEW_ZOOM = 9;
+export const DEEPEST_OVERVIEW_ZOOM = 9;
 
 const useOverviewData = create<{ data: OverviewData | null }>(() => ({ data: null }));
 let loading: Promise<unknown> | undefined;

@@ -67,3 +67,19 @@ export const plainWords = (value: unknown, limit: number) =>
     .replace(/(\s|&nbsp;)+/g, ' ')
     .trim()
     .slice(0, limit);
+
+const SQLITE_MAGIC = 'SQLite format 3\0';
+const HEADER_BYTES = 100;
+
+/** Throws unless these bytes are an SQLite file with every page that its header counts. */
+export function checkWhole(file: Uint8Array) {
+  if (
+    file.length < HEADER_BYTES ||
+    String.fromCharCode(...file.subarray(0, SQLITE_MAGIC.length)) !== SQLITE_MAGIC
+  )
+    throw new ChartError({ kind: 'notMbtiles' });
+  const header = new DataView(file.buffer, file.byteOffset);
+  // A page size of 1 stands for 65,536.
+  const pageBytes = header.getUint16(16) === 1 ? 65_536 : header.getUint16(16);
+  if (file.length < pageBytes * header.getUint32(28)) throw new ChartError({ kind: 'damaged' });
+}

@@ -1,5 +1,6 @@
 import { deserializeDatabaseAsync } from 'expo-sqlite';
 import { ChartError } from '../../lib/tiles/fault';
+import { checkWhole } from '../../lib/tiles/mbtiles';
 import type { ChartFile } from './chartFile';
 
 /** The browser's SQLite can take a file only whole, into memory. */
@@ -18,6 +19,8 @@ export const chartFile: ChartFile = {
   async open({ uri, bytes }) {
     if (bytes > LIMIT_BYTES) throw new ChartError({ kind: 'tooLargeForBrowser', limitBytes: LIMIT_BYTES });
     const whole = new Uint8Array(await (await fetch(uri)).arrayBuffer());
+    // The library gives SQLite a wrong length, so SQLite would read on past the end of a file that is cut short.
+    checkWhole(whole);
     return deserializeDatabaseAsync(whole.fill(1, ...JOURNAL_BYTES), { useNewConnection: true });
   },
   // The library gives a blob as a view of its whole memory, which the next row overwrites and each message copies.
