@@ -3,7 +3,10 @@ import { ANCHORAGE, fire, screen, settle, tap, wait } from '../support/app';
 import { buildWithGoogleKeys } from '../support/native/expo-constants';
 import { googleView } from '../support/native/react-native-maps';
 import { phone, resetPhone } from '../support/phone';
-import { around, showChart, watchScene } from './support';
+import { around, showChart, watchScene as ringedScene } from './support';
+
+// The rings have a test of their own.
+const watchScene = (...given) => ({ ...ringedScene(...given), rings: undefined });
 
 const SWITCH_ON = 'Show Google’s map';
 const latLng = ({ lat, lon }) => ({ latitude: lat, longitude: lon });
@@ -20,7 +23,7 @@ const source = {
 
 async function showGoogle(props) {
   buildWithGoogleKeys();
-  const change = await showChart(props);
+  const change = await showChart({ scene: watchScene(), ...props });
   await fire(map(), 'mapLoaded');
   return change;
 }
@@ -178,4 +181,12 @@ test('a pan is reported and left alone, and the switch carries its camera both w
 
   await change({ theme: 'night' });
   expect(map()).toBeNull();
+});
+
+test('Google is handed range rings, each with its label on it', async () => {
+  await showGoogle({ scene: { rings: { centre: ANCHORAGE } } });
+  const [ring, label] = [handed('Circle')[0], handed('Marker')[0]];
+  const { latitude: lat, longitude: lon } = label.coordinate;
+  expect(metresBetween(ANCHORAGE, { lat, lon })).toBeCloseTo(ring.radius);
+  expect(label.children.props.children).toBe(`${ring.radius} m`);
 });

@@ -9,7 +9,7 @@ import { circleOutline, wedgeOutline } from '../../src/map/outlines';
 import { gripUnder } from '../../src/map/plot/fingers';
 import { areaPath, linePath } from '../../src/map/plot/paths';
 import { rimLabels } from '../../src/map/plot/rimLabels';
-import { ringsOf } from '../../src/map/plot/rings';
+import { ringsOf } from '../../src/map/rings';
 import {
   boundsOf,
   carried,

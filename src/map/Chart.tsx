@@ -72,7 +72,7 @@ function MeasuredChart(props: Props & { size: Size; coveredDp: number }) {
   return (
     <>
       {google?.mount && (
-        <GoogleChart {...shared} ref={onGoogle ? renderer : undefined} mount={google.mount} />
+        <GoogleChart {...shared} ref={onGoogle ? renderer : undefined} mount={google.mount} unit={unit} />
       )}
       {!onGoogle && (
         <Plot {...shared} ref={renderer} ground={ground} clearing={clearing} unit={unit} still={still} />

@@ -2,10 +2,13 @@ import { useImperativeHandle, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import MapView, { PROVIDER_GOOGLE, type Camera } from 'react-native-maps';
 import { toWorld } from '../../lib/tiles/mercator';
+import type { LengthUnit } from '../../lib/units/measures';
 import { GLIDE_MS, type GoogleMount, type RendererProps } from '../renderer';
+import { ringsOf } from '../rings';
 import { cameraOf, metresPerDpOf, perDpAt, zoomOf, type Viewpoint } from '../viewpoint';
 import { fromLatLng, toLatLng } from './coordinates';
 import { GoogleMarker } from './GoogleMarker';
+import { GoogleRing } from './GoogleRing';
 import { GoogleCircle, GoogleLine, GoogleWedge } from './GoogleShapes';
 import { GoogleTiles } from './GoogleTiles';
 
@@ -14,16 +17,18 @@ function googleCamera(view: Viewpoint): Camera {
   return { center: toLatLng(camera), zoom: camera.zoom, heading: 0, pitch: 0 };
 }
 
-/** The scene on Google's map. Range rings and rim labels are left to our own plot. */
+/** The scene on Google's map. The overview and the labels of the scene's own circles are left to our plot. */
 export function GoogleChart({
   ref,
   scene,
   view,
+  size,
+  unit,
   mount,
   onView,
   onTaken,
   ...events
-}: RendererProps & { mount: GoogleMount }) {
+}: RendererProps & { mount: GoogleMount; unit: LengthUnit }) {
   const map = useRef<MapView>(null);
   // On iOS a change of `initialCamera` moves the map.
   const [opening] = useState(() => googleCamera(view));
@@ -43,6 +48,7 @@ export function GoogleChart({
 
   // To the nearest doubling, since each change of a shape rebuilds all its points.
   const metresPerDp = 2 ** Math.round(Math.log2(metresPerDpOf(view)));
+  const rings = scene.rings ? ringsOf(scene.rings.centre, scene.circles ?? [], view, size, unit) : [];
   return (
     <MapView
       ref={map}
@@ -64,6 +70,9 @@ export function GoogleChart({
       <GoogleTiles layers={scene.tiles ?? []} gridUrl={scene.satellite ? null : mount.gridUrl} />
       {scene.wedges?.map((wedge) => (
         <GoogleWedge key={wedge.id} wedge={wedge} metresPerDp={metresPerDp} />
+      ))}
+      {rings.map((ring) => (
+        <GoogleRing key={ring.id} ring={ring} metresPerDp={metresPerDp} />
       ))}
       {scene.circles?.map((circle) => (
         <GoogleCircle key={circle.id} circle={circle} metresPerDp={metresPerDp} />

@@ -14,7 +14,7 @@ import { Grid } from './Grid';
 import { MovingSheet } from './MovingSheet';
 import { LabelPin, MarkerPin } from './Pins';
 import { rimLabels } from './rimLabels';
-import { ringsOf } from './rings';
+import { ringsOf } from '../rings';
 import { Tiles } from './Tiles';
 import { useGrips } from './useGrips';
 import { useLiveView } from './useLiveView';

@@ -1,10 +1,10 @@
 import range from 'lodash/range';
-import { metresBetween, type LatLon } from '../../lib/geo/sphere';
-import { fromWorld } from '../../lib/tiles/mercator';
-import type { LengthUnit } from '../../lib/units/measures';
-import { roundDistance } from '../distances';
-import type { Circle, Scene } from '../scene';
-import { metresPerDpOf, type Size, type Viewpoint } from '../viewpoint';
+import { metresBetween, type LatLon } from '../lib/geo/sphere';
+import { fromWorld } from '../lib/tiles/mercator';
+import type { LengthUnit } from '../lib/units/measures';
+import { roundDistance } from './distances';
+import type { Circle, Scene } from './scene';
+import { metresPerDpOf, type Size, type Viewpoint } from './viewpoint';
 
 const WIDEST_SPACING_DP = 100;
 /** A ring this close to one of the scene's circles would be taken for it. */
