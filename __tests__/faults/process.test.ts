@@ -1,4 +1,4 @@
-import { forceStop, giveFix, killApp, nextFix, reboot, settle, wait } from '../support/app';
+import { forceStop, giveFix, killApp, moveClock, nextFix, reboot, settle, wait } from '../support/app';
 import { tapNotification } from '../support/native/expo-notifications';
 import {
   anchor,
@@ -265,4 +265,36 @@ test('requests that no alarm owns are taken away, and the skipper is told that n
   await lock();
   await unlock();
   expect(phone.notifications.shown.filter(({ id }) => id === 'notice.forgotten')).toHaveLength(1);
+});
+
+test('the clock goes back between two runtimes: a silence still ends', async () => {
+  await anchorFor('android');
+  await drag();
+  await answer('drag');
+  killApp();
+  moveClock(-3600);
+  heard();
+  await lieFor(65, { metres: 50 });
+  expect(heard()).toEqual(['foghorn']);
+});
+
+test('launch takes away only the orphans, even if the OS will not list what is on show', async () => {
+  await anchorFor('android');
+  await call('alarms/alarms', 'setAlarm', { kind: 'timer', sound: 'bell' }, Date.now() + 600_000);
+  await drag();
+  killApp();
+  stored("DELETE FROM runningState WHERE name = 'alarm.timer'");
+  await open();
+  expect(pendingIds()).toEqual(['alarm.drag.repeat', 'alarm.gpsLost.repeat']);
+  expect([...phone.notifications.tray.keys()]).toEqual(['alarm.drag.now']);
+  breakCall('notifications.list');
+  await open();
+  expect(service('restore').storageState.getState().restored).toBe(true);
+});
+
+test('a deadline that falls between two fixes rings the loop on time', async () => {
+  await anchorFor('ios', () => (phone.muted = true));
+  await call('alarms/soundTest', 'testSound', 'bell', 7000);
+  await wait(7);
+  expect(heard()).toEqual(['bell']);
 });

@@ -49,7 +49,9 @@ describe.each(BOTH)('on %s', (os) => {
   });
 
   test('a quiet fix costs one transaction and one notification call, and a surplus fix nothing', async () => {
-    await lieFor(10);
+    await drag();
+    await answer('drag');
+    await lieFor(70);
     phone.calls = {};
     await nextFix();
     const notificationCalls = Object.entries(phone.calls).filter(([name]) =>
@@ -70,7 +72,11 @@ describe.each(BOTH)('on %s', (os) => {
     await nextFix({ metres: 45 });
     expect(anchor().session).toMatchObject({ state: 'alarming', furthestM: expect.closeTo(45) });
     expect(phone.notifications.shown).toMatchObject([
-      { title: 'Anchor dragging', interruptionLevel: 'timeSensitive' },
+      {
+        title: 'Anchor dragging',
+        body: 'The boat is outside her swing circle.',
+        interruptionLevel: 'timeSensitive',
+      },
     ]);
     await lieFor(120);
     expect([loopsPlaying(), anchor().events.map(({ kind }) => kind)]).toEqual([['foghorn'], ['drag']]);

@@ -22,7 +22,8 @@ function wireReactNative() {
   Linking.openSettings = async () => void (phone.settingsOpened += 1);
   Linking.sendIntent = Linking.openSettings;
   const native = nativeCalls();
-  Vibration.vibrate = native('vibration.start', () => void (phone.vibrating = true), { sync: true });
+  const vibrate = (pattern, repeats) => void (phone.vibrating = repeats && pattern.length > 0);
+  Vibration.vibrate = native('vibration.start', vibrate, { sync: true });
   Vibration.cancel = native('vibration.stop', () => void (phone.vibrating = false), { sync: true });
 }
 
