@@ -11,7 +11,7 @@ const GOOGLE = /(^|\.)(google|googleapis|ggpht)\./;
 /** OpenStreetMap's tile policy forbids downloading for offline use. */
 const OPEN_STREET_MAP = /(^|\.)(openstreetmap|osm)\./;
 
-export type AddressFault =
+type AddressFault =
   | { kind: 'notWeb' | 'spaces' | 'google' }
   | { kind: 'unknownPlaceholder' | 'missingPlaceholder'; name: string };
 

@@ -26,7 +26,7 @@ export async function storedTile(folder: string, tile: TileId) {
 }
 
 /** Lets fixes, alarms and taps through. */
-export const breathe = () => new Promise((resolve) => setTimeout(resolve));
+const breathe = () => new Promise((resolve) => setTimeout(resolve));
 
 /** A phone deletes on the JavaScript thread, so an area goes one column of tiles at a time. */
 export async function removeGently(folder: string, levelsToColumns = 3) {

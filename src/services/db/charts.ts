@@ -3,7 +3,7 @@ import type { Layer, TileAddress } from '../../lib/tiles/layers';
 import { put, read, write } from './connection';
 
 export type Addresses = Partial<Record<Layer, TileAddress>>;
-export type ViewedTile = { path: string; freshUntil: number; blank: 0 | 1 };
+type ViewedTile = { path: string; freshUntil: number; blank: 0 | 1 };
 
 export async function readAddresses(): Promise<Addresses> {
   const rows = await read((sql) =>
