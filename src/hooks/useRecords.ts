@@ -1,4 +1,5 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useState } from 'react';
+import useLatestCallback from 'use-latest-callback';
 import { t } from '../i18n';
 import { writeCause } from '../i18n/write';
 import type { Subject } from '../services/db/connection';
@@ -19,7 +20,8 @@ export function useRecords<Args extends (string | number | boolean | null)[], Re
   );
   const key = JSON.stringify(args);
   const [loaded, setLoaded] = useState<{ key: string; records: Records }>();
-  const loadNow = useEffectEvent(() => load(...args));
+  // Not React's useEffectEvent, which keeps its first function inside a memo().
+  const loadNow = useLatestCallback(() => load(...args));
   useEffect(() => {
     let wanted = true;
     loadNow().then(
@@ -29,6 +31,6 @@ export function useRecords<Args extends (string | number | boolean | null)[], Re
     return () => {
       wanted = false;
     };
-  }, [key, writes]);
+  }, [key, writes, loadNow]);
   return loaded?.key === key ? loaded.records : undefined;
 }
