@@ -2,6 +2,8 @@ import fc from 'fast-check';
 import {
   anchorOf,
   inNoGoSector,
+  lyingOffM,
+  markAt,
   rodeReachesBottom,
   rodeReachM,
   swingRadiusM,
@@ -12,6 +14,12 @@ import { GROUND } from '../../support/anchorage';
 const metres = (min, max) => fc.double({ min, max, noNaN: true });
 
 test('the anchor is at the mark', () => expect(anchorOf(GROUND)).toEqual({ lat: 47.5, lon: -2.9 }));
+
+test('a position becomes a mark', () =>
+  expect(markAt({ lat: 47.5, lon: -2.9 })).toEqual({ anchorLat: 47.5, anchorLon: -2.9 }));
+
+test('amidships she lies half her length beyond the reach of the rode', () =>
+  expect(lyingOffM(GROUND)).toBe(45));
 
 describe('the swing radius', () => {
   test('is 39.4 m for 30 m of rode in 5 m, with a bow of 1 m and a boat of 10 m', () => {
