@@ -253,3 +253,11 @@ test.each(BOTH)('on %s, prompts left unanswered hold up neither arming nor their
   expect(phone.prompts).toEqual(['notifications', 'notifications', 'background']);
   expect(phone.location.task.stalled).toBe(false);
 });
+
+test('iOS ends the screen’s fixes at an error, and they are started again', async () => {
+  await anchorFor('ios');
+  await settle(() => [...phone.location.watchers][0].fail());
+  expect(phone.location.watchers.size).toBe(0);
+  await wait(3);
+  expect(phone.location.watchers.size).toBe(1);
+});

@@ -100,6 +100,17 @@ describe.each(BOTH)('on %s', (os) => {
     expect(stored('SELECT count(*) FROM trackPoints')).toEqual([[1]]);
   });
 
+  test('a new drop ends a lapsed watch where it lay, and begins a stay with its own reminder', async () => {
+    reboot(13 * HOUR_S);
+    await open();
+    await command('markAnchor', { ...PLAN, anchorLat: 48 });
+    expect(stored('SELECT state, anchorLat FROM anchorSessions ORDER BY droppedAt')).toEqual([
+      ['ended', 47.5],
+      ['setting', 48],
+    ]);
+    expect([lapsed(), board().unarmed.ringing, phone.location.task.stalled]).toEqual([false, false, false]);
+  });
+
   test('a watch restored from a backup asks, and resumes with its gap if the skipper says so', async () => {
     const { armedAt } = anchor().session;
     killApp();

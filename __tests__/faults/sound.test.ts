@@ -165,6 +165,7 @@ test('a muted iPhone hears the loop', async () => {
 describe('on Android', () => {
   test('media volume is 0 and the ringer off: the alarm and the volume test both use the alarm channel', async () => {
     await anchorFor('android', () => Object.assign(phone, { muted: true, volume: { alarm: 7, music: 0 } }));
+    breakCall('volume.set');
     await call('alarms/soundTest', 'testSound', 'bell');
     await lock();
     await drag();
@@ -172,6 +173,37 @@ describe('on Android', () => {
       ['notification', 'vibration'],
       ['bell', 'foghorn'],
     ]);
+  });
+
+  test('notifications denied and media volume 0: the loop is turned up for as long as it rings', async () => {
+    await anchorFor('android', () => (phone.volume.music = 0));
+    phone.notifications.permission = 'denied';
+    expect(phone.volume.music).toBe(0);
+    await drag();
+    expect([loopsPlaying(), phone.volume.music]).toEqual([['foghorn'], 7]);
+    await answer('drag');
+    expect(phone.volume.music).toBe(0);
+  });
+
+  test('an alarm volume turned down after arming is up again within a minute, for the dead-man', async () => {
+    await anchorFor('android');
+    phone.volume.alarm = 0;
+    killApp();
+    await lieFor(60);
+    await wait(60);
+    expect(heard()).toEqual(['warble']);
+  });
+
+  test('a lesser alarm’s notifications do not cut off the foghorn', async () => {
+    await anchorFor('android');
+    await wait(60);
+    await call('alarms/alarms', 'setAlarm', { kind: 'timer', sound: 'chime' }, Date.now());
+    await drag();
+    heard();
+    await lieFor(55, { metres: 50 });
+    expect(heard()).toEqual(['foghorn']);
+    await answer('drag');
+    expect(heard()).toEqual(['chime']);
   });
 
   test('a channel that cannot be made stops no notification', async () => {

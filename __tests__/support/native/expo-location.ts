@@ -53,7 +53,9 @@ export const stopLocationUpdatesAsync = native('location.stop', () => {
 /** Says only that there is a registration. */
 export const hasStartedLocationUpdatesAsync = native('location.started', () => !!phone.location.task);
 
-export const watchPositionAsync = native('location.watch', (_options, watcher) => {
+export const watchPositionAsync = native('location.watch', (_options, watcher, onError) => {
+  /** iOS ends the stream at any error. */
+  watcher.fail = () => phone.location.watchers.delete(watcher) && onError?.('Location unknown');
   phone.location.watchers.add(watcher);
   return { remove: () => phone.location.watchers.delete(watcher) };
 });

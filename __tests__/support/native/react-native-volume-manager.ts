@@ -6,7 +6,11 @@ if (phone.os !== 'android')
 const native = nativeCalls();
 const levelOf = (stream) => Math.fround(phone.volume[stream] / VOLUME_STEPS);
 
-export const getVolume = native('volume.read', () => ({ volume: levelOf('music'), alarm: levelOf('alarm') }));
+export const getVolume = native('volume.read', () => ({
+  volume: levelOf('music'),
+  music: levelOf('music'),
+  alarm: levelOf('alarm'),
+}));
 
 /** Rounds down, and under total silence does nothing and says nothing. */
 export const setVolume = native('volume.set', (level, { type = 'music' } = {}) => {

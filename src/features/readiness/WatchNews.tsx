@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { t } from '../../i18n';
-import { writeMoment } from '../../i18n/write';
+import { writeClock, writeMoment } from '../../i18n/write';
 import { loudness } from '../../services/alarms/loudness';
 import { armWatch, raiseAnchor } from '../../services/anchor/commands';
 import { anchorState, hasLapsed, isRealWatch } from '../../services/anchor/state';
@@ -25,12 +25,21 @@ function sayIfSoundAwaitsTouch() {
     toast(t('readiness.untouched.text'), { tone: 'danger' });
 }
 
-/** What the skipper must hear on whichever screen is open: a watch that has lapsed, and the state of the sound. */
+/** What the skipper must hear on whichever screen is open: a gap, a watch that has lapsed, and the state of the sound. */
 export function WatchNews() {
   useEffect(() => sayWhenVolumeIsRaised(), []);
   useEffect(() => sayIfSoundAwaitsTouch(), []);
   const session = useAnchor((anchor) => (hasLapsed(anchor.session) ? anchor.session : null));
   const watchedT = useAnchor((anchor) => session && anchor.watchedT);
+  const gap = useAnchor(
+    (anchor) => isRealWatch(anchor) && anchor.events.findLast((event) => event.kind === 'gap'),
+  );
+  useEffect(() => {
+    if (gap)
+      toast(t('readiness.gap.news', { from: writeClock(gap.t), until: writeClock(gap.untilT) }), {
+        tone: 'caution',
+      });
+  }, [gap]);
   const [closed, setClosed] = useState(false);
   if (!session || closed) return null;
   return (

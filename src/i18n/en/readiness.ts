@@ -111,6 +111,7 @@ export const readiness = {
   gap: {
     title: { one: 'Unwatched for {{span}}', other: 'Unwatched {{count}} times, {{span}} in all' },
     only: 'From {{from}} to {{until}} the watch had no position.',
+    news: 'The anchor went unwatched from {{from}} to {{until}}.',
     longest: 'The longest was from {{from}} to {{until}}.',
   },
   lapsed: {

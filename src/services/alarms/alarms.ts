@@ -20,7 +20,7 @@ import { FIX_INTERVAL_MS } from '../../lib/fix/fix';
 import { SECOND_MS } from '../../lib/units/time';
 import { read, write, type Sql } from '../db/connection';
 import { getStates, putState } from '../db/runningState';
-import { raiseVolume, restoreVolume } from './loudness';
+import { raiseLoopVolume, raiseVolume, restoreLoopVolume, restoreVolume } from './loudness';
 import {
   pendingAlarms,
   renewNoise,
@@ -63,6 +63,14 @@ export const restoreAlarms = async () => adopt(await read((sql) => getStates<Ala
 /** For when storage cannot be read: each request that the OS holds carries its alarm, which can then be answered. */
 export const adoptPendingAlarms = async () => adopt(await pendingAlarms());
 
+function restoreVolumes() {
+  const board = alarmBoard.getState();
+  return Promise.all([
+    !alarmsOn(board).some(needsVolume) && restoreVolume(),
+    !ringingOn(board).length && restoreLoopVolume(),
+  ]);
+}
+
 type Change = (alarm: Alarm | undefined, now: number) => Alarm | undefined;
 
 async function change(kind: AlarmKind, next: Change, { saved = false, repost = false } = {}) {
@@ -70,6 +78,7 @@ async function change(kind: AlarmKind, next: Change, { saved = false, repost = f
   const after = next(before, Date.now());
   if (after === before && !repost) return;
   lastSeenT ||= Date.now();
+  const loudestBefore = ringingOn(alarmBoard.getState())[0]?.sound;
   alarmBoard.setState({ [kind]: after });
   const board = alarmBoard.getState();
   wakeSoon();
@@ -77,11 +86,17 @@ async function change(kind: AlarmKind, next: Change, { saved = false, repost = f
   const ringsOn = before?.ringing && after?.ringing && before.sound === after.sound;
   // Android never plays a notification that was posted while the volume was at zero.
   const raised = begins && needsVolume(after) ? raiseVolume() : undefined;
+  // It also plays only the newest notification's sound, so all that ring take the sound of the most urgent.
+  const ringing = ringingOn(board);
+  const sound = ringing[0]?.sound;
+  const retuned = sound === loudestBefore ? [] : ringing.filter((alarm) => alarm.kind !== kind);
   // Ringing never waits for storage; if the write fails, the OS still holds the notifications.
   await Promise.allSettled([
-    (repost || !ringsOn) && renewNotifications(kind, before, after, raised),
+    (repost || !ringsOn) && renewNotifications(kind, before, after, { ready: raised, sound }),
+    ...retuned.map((alarm) => renewNotifications(alarm.kind, alarm, alarm, { ready: raised, sound })),
+    begins && after?.ringing && raiseLoopVolume(),
     renewNoise(board),
-    !alarmsOn(board).some(needsVolume) && restoreVolume(),
+    restoreVolumes(),
     !saved && !(after ?? before)?.practice && write('alarms', (sql) => putAlarm(sql, kind, after)),
   ]);
   wakeSoon();
@@ -171,5 +186,5 @@ export async function reconcileAlarms() {
       body: t('alarms.forgotten.body'),
       sound: 'chime',
     });
-  if (!alarmsOn(alarmBoard.getState()).some(needsVolume)) await restoreVolume();
+  await restoreVolumes();
 }

@@ -1,49 +1,61 @@
 import { createStore } from 'zustand/vanilla';
 import { LOW_VOLUME } from '../../lib/alarms/readiness';
-import { alarmVolume } from '../device/volume';
+import { alarmVolume, mediaVolume, type Volume } from '../device/volume';
 import { createQueue, within } from '../queue';
 import { getSpare, putSpare } from '../spareState';
 
-const STATE_NAME = 'volume';
 /** A notification waits this long at most for the volume. */
 const RAISE_LIMIT_MS = 1000;
 const JOB_LIMIT_MS = 5000;
 
-/** The skipper's own alarm volume, while the app has it raised. Undefined until it has been read back. */
-export const loudness = createStore<{ raisedFrom?: number | null }>(() => ({}));
+function keeperOf(volume: Volume, stateName: string) {
+  /** The skipper's own level, while the app has it raised. Undefined until it has been read back. */
+  const state = createStore<{ raisedFrom?: number | null }>(() => ({}));
+  const enqueue = createQueue(JOB_LIMIT_MS);
 
-const enqueue = createQueue(JOB_LIMIT_MS);
-
-export async function recallVolume() {
-  if (loudness.getState().raisedFrom === undefined) {
-    const raisedFrom = await getSpare<number>(STATE_NAME);
-    loudness.setState((state) => ({ raisedFrom, ...state }));
+  async function recall() {
+    if (state.getState().raisedFrom === undefined) {
+      const raisedFrom = await getSpare<number>(stateName);
+      state.setState((known) => ({ raisedFrom, ...known }));
+    }
+    return state.getState().raisedFrom;
   }
-  return loudness.getState().raisedFrom;
-}
 
-function remember(raisedFrom: number | null) {
-  loudness.setState({ raisedFrom });
-  return putSpare(STATE_NAME, raisedFrom);
-}
+  function remember(raisedFrom: number | null) {
+    state.setState({ raisedFrom });
+    return putSpare(stateName, raisedFrom);
+  }
 
-/** Turns a low alarm volume to full. It never rejects: "Ready for the night" shows a volume that stayed low. */
-export const raiseVolume = () =>
-  within(
-    RAISE_LIMIT_MS,
+  /** Turns a low volume to full. It never rejects: "Ready for the night" shows one that stayed low. */
+  const raise = () =>
+    within(
+      RAISE_LIMIT_MS,
+      enqueue(async () => {
+        const level = await volume.read();
+        if (level === null || level >= LOW_VOLUME) return;
+        await volume.set(1);
+        await remember((await recall()) ?? level);
+      }),
+    ).catch(() => {});
+
+  /** Puts the volume back, unless the skipper has set another since. */
+  const restore = () =>
     enqueue(async () => {
-      const level = await alarmVolume.read();
-      if (level === null || level >= LOW_VOLUME) return;
-      await alarmVolume.set(1);
-      await remember((await recallVolume()) ?? level);
-    }),
-  ).catch(() => {});
+      const raisedFrom = await recall();
+      if (typeof raisedFrom !== 'number') return;
+      if ((await volume.read()) === 1) await volume.set(raisedFrom);
+      await remember(null);
+    }).catch(() => {});
 
-/** Puts the volume back, unless the skipper has set another since. */
-export const restoreVolume = () =>
-  enqueue(async () => {
-    const raisedFrom = await recallVolume();
-    if (typeof raisedFrom !== 'number') return;
-    if ((await alarmVolume.read()) === 1) await alarmVolume.set(raisedFrom);
-    await remember(null);
-  }).catch(() => {});
+  return { state, recall, raise, restore };
+}
+
+export const {
+  state: loudness,
+  recall: recallVolume,
+  raise: raiseVolume,
+  restore: restoreVolume,
+} = keeperOf(alarmVolume, 'volume');
+
+/** Android plays the loop on the media volume, and with notifications denied the loop is all there is. */
+export const { raise: raiseLoopVolume, restore: restoreLoopVolume } = keeperOf(mediaVolume, 'mediaVolume');

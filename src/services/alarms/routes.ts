@@ -43,21 +43,21 @@ const deskOf = memoize((_: AlarmKind) => ({
   latest: {},
 }));
 
-const messageOf = (alarm: Alarm): Message => ({
+const messageOf = (alarm: Alarm, ringingSound = alarm.sound): Message => ({
   title: t(`alarms.${alarm.kind}.title`),
   body: t(alarm.practice ? 'alarms.practice' : `alarms.${alarm.kind}.body`),
-  sound: alarm.sound,
+  sound: alarm.ringing ? ringingSound : alarm.sound,
   alarm,
 });
 
 /** Overwrites first and withdraws after: a kill or a failure in between must leave something armed. */
-async function post(kind: AlarmKind, alarm: Alarm | undefined) {
+async function post(kind: AlarmKind, alarm: Alarm | undefined, sound?: Sound) {
   const { held, sounded } = deskOf(kind);
   const rings = ringsOf(alarm);
   const spent = [...held].filter((id) => !rings.some((ring) => ring.id === id));
   const playing = alarm?.ringing ? [] : [...sounded];
   const done =
-    (await allSucceed(rings, (ring) => alarm && notifier.schedule(ring, messageOf(alarm)))) &&
+    (await allSucceed(rings, (ring) => alarm && notifier.schedule(ring, messageOf(alarm, sound)))) &&
     (await allSucceed(spent, (id) => notifier.cancel(id).then(() => held.delete(id))));
   await allSucceed(playing, (id) => notifier.dismiss(id).then(() => sounded.delete(id)));
   if (done) unposted.delete(kind);
@@ -65,12 +65,12 @@ async function post(kind: AlarmKind, alarm: Alarm | undefined) {
   report('notification', unposted.size > 0);
 }
 
-/** Posts once `ready`. A change that is overtaken while it waits is skipped, so a slow OS builds no backlog. */
+/** Posts once `ready`, with `sound` if it rings. A change overtaken meanwhile is skipped: a slow OS builds no backlog. */
 export function renewNotifications(
   kind: AlarmKind,
   before: Alarm | undefined,
   after: Alarm | undefined,
-  ready?: Promise<void>,
+  { ready, sound }: { ready?: Promise<void>; sound?: Sound },
 ) {
   const desk = deskOf(kind);
   const turn = (desk.latest = {});
@@ -80,7 +80,7 @@ export function renewNotifications(
   }
   return desk.enqueue(async () => {
     await ready;
-    if (desk.latest === turn) await post(kind, after);
+    if (desk.latest === turn) await post(kind, after, sound);
   });
 }
 

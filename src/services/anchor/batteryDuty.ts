@@ -1,6 +1,9 @@
 import { t } from '../../i18n';
 import { batteryStage, batteryWarning } from '../../lib/alarms/battery';
+import { FIX_INTERVAL_MS, type Fix } from '../../lib/fix/fix';
+import { MINUTE_MS } from '../../lib/units/time';
 import { endAlarms, setAlarm } from '../alarms/alarms';
+import { raiseVolume } from '../alarms/loudness';
 import { sendNotice } from '../alarms/routes';
 import { battery } from '../device/battery';
 import type { Duty } from '../duty';
@@ -29,9 +32,15 @@ async function checkBattery() {
   await putSpare(STATE_NAME, told);
 }
 
+/** The dead-man rings at whatever volume the app left. Going by the clock works in a new runtime too. */
+async function checkVolume({ t: fixT }: Fix) {
+  const minuteEnds = fixT % MINUTE_MS >= MINUTE_MS - 2 * FIX_INTERVAL_MS;
+  if (minuteEnds && isRealWatch(anchorState.getState())) await raiseVolume();
+}
+
 /** Asks at each fix, since Android tells a locked app nothing about its battery. */
 export const batteryDuty: Duty = {
   restore: async () => void (told = await getSpare<Told>(STATE_NAME)),
-  onFix: checkBattery,
+  onFix: async (fix) => void (await Promise.all([checkBattery(), checkVolume(fix)])),
   onReturn: checkBattery,
 };

@@ -48,11 +48,15 @@ const remind = (session: AnchorSession) => setAlarm(alarmsOf(session).unarmed, D
 
 /** Marks the drop, or moves a mark, before the numbers are settled. It reminds until it is armed or raised. */
 export async function markAnchor(plan: Plan) {
-  const { session: marked, watch } = anchorState.getState();
+  const { session: standing, watch } = anchorState.getState();
   if (watch) return;
+  // A new drop is a new stay, and must not move the mark of a watch that has lapsed.
+  const lapsed = standing && hasLapsed(standing) && saveEnd(standing);
+  if (lapsed) anchorState.setState(NOT_ANCHORED);
+  const marked = lapsed ? null : standing;
   const session = marked ? { ...marked, ...planned(plan) } : newSession(plan, Date.now());
   anchorState.setState({ session });
-  await Promise.all([!marked && remind(session), saveWatch(session), refreshFixSupply()]);
+  await Promise.all([lapsed, !marked && remind(session), saveWatch(session), refreshFixSupply()]);
 }
 
 /** Begins the watch, on the marked session if there is one. A practice watch may begin in the past. */

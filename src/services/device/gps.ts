@@ -23,8 +23,8 @@ export type Gps = {
   stopTask: () => Promise<void>;
   /** True if the OS keeps tasks across restarts and has none of ours. False proves nothing. */
   taskForgotten: () => Promise<boolean>;
-  /** Fixes while the app is in front; gives the function that stops them. */
-  watch: (deliver: (reports: Report[]) => void) => Promise<() => void>;
+  /** Fixes while the app is in front; gives the function that stops them. iOS ends them at any error. */
+  watch: (deliver: (reports: Report[]) => void, onError: (reason: string) => void) => Promise<() => void>;
 };
 
 /** The OS knows the task by this name, so it never changes. */
@@ -77,9 +77,11 @@ export const gps: Gps = {
     if (await Location.hasStartedLocationUpdatesAsync(TASK)) await Location.stopLocationUpdatesAsync(TASK);
   },
   taskForgotten: async () => !(await Location.hasStartedLocationUpdatesAsync(TASK)),
-  async watch(deliver) {
-    const subscription = await Location.watchPositionAsync(options(), (location) =>
-      deliver(reportsOf([location])),
+  async watch(deliver, onError) {
+    const subscription = await Location.watchPositionAsync(
+      options(),
+      (location) => deliver(reportsOf([location])),
+      onError,
     );
     return () => subscription.remove();
   },

@@ -1,7 +1,7 @@
 import { Platform } from 'react-native';
 
-/** Android's alarm stream, from 0 to 1. */
-export type AlarmVolume = {
+/** One of Android's streams, from 0 to 1. */
+export type Volume = {
   /** Null where an app cannot read it. */
   read: () => Promise<number | null>;
   /** It may be refused without a word, so read it back. */
@@ -16,12 +16,15 @@ const library = () =>
   // eslint-disable-next-line @typescript-eslint/no-require-imports
   require('react-native-volume-manager') as typeof import('react-native-volume-manager');
 
-export const alarmVolume: AlarmVolume = {
+const volumeOf = (type: 'alarm' | 'music'): Volume => ({
   async read() {
     if (Platform.OS !== 'android') return null;
     // The native module gives every stream, though the types name only one.
-    const levels: { volume: number; alarm?: number } = await library().getVolume();
-    return levels.alarm ?? null;
+    const levels: { volume: number; alarm?: number; music?: number } = await library().getVolume();
+    return levels[type] ?? null;
   },
-  set: async (level) => library().setVolume(level + ROUNDING, { type: 'alarm' }),
-};
+  set: async (level) => library().setVolume(level + ROUNDING, { type }),
+});
+
+export const alarmVolume = volumeOf('alarm');
+export const mediaVolume = volumeOf('music');

@@ -1,3 +1,4 @@
-import type { AlarmVolume } from './volume';
+import type { Volume } from './volume';
 
-export const alarmVolume: AlarmVolume = { read: async () => null, set: async () => {} };
+export const alarmVolume: Volume = { read: async () => null, set: async () => {} };
+export const mediaVolume = alarmVolume;

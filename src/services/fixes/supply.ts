@@ -39,10 +39,15 @@ async function refreshTask(allowed: boolean) {
   }
 }
 
+function watchAgain(reason: string) {
+  refreshWatcher(false).catch(() => {});
+  settle(new Error(reason));
+}
+
 async function refreshWatcher(allowed: boolean) {
   if (allowed && (fixesWanted() || screensWatching > 0)) {
     await (watching ??= gps
-      .watch((reports) => void deliverFixes(reports, 'screen'))
+      .watch((reports) => void deliverFixes(reports, 'screen'), watchAgain)
       .catch((error: unknown) => {
         watching = undefined;
         throw error;
