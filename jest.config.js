@@ -1,4 +1,5 @@
 const { readdirSync } = require('node:fs');
+const { availableParallelism } = require('node:os');
 const { parse } = require('node:path');
 const { transform: expoTransform } = require('jest-expo/jest-preset');
 
@@ -33,6 +34,7 @@ const shared = {
 };
 
 module.exports = {
+  maxWorkers: Math.min(4, availableParallelism()),
   // On a cold cache, the first test in a worker also waits while the whole app is compiled.
   testTimeout: 240_000,
   projects: [

@@ -48,7 +48,8 @@ function appOn(page, gps, url) {
     async restart() {
       await page.evaluate(() => window.databaseIdle());
       await page.reload();
-      await expect(page.getByRole('tablist')).toBeVisible();
+      // Hidden from screen readers while an incident covers it.
+      await expect(page.getByRole('tablist', { includeHidden: true })).toBeVisible();
     },
     /** Taps the topmost control with this name. */
     tap: (name, role = 'button') => page.getByRole(role, { name, exact: true }).last().click(),

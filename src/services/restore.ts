@@ -2,6 +2,7 @@ import { createStore } from 'zustand/vanilla';
 import { adoptPendingAlarms, repostLostAlarms, restoreAlarms } from './alarms/alarms';
 import { loadBoat } from './boat';
 import { duties } from './duty';
+import { restoreClockOffset } from './fixes/clock';
 import { within } from './queue';
 import { loadSettings } from './settings';
 
@@ -24,7 +25,7 @@ async function restore() {
   const tolerate = (limitMs: number, work: Promise<void>) =>
     within(limitMs, work).catch((error: unknown) => failures.push(error));
   try {
-    await tolerate(SETTINGS_LIMIT_MS, loadSettings());
+    await Promise.all([tolerate(SETTINGS_LIMIT_MS, loadSettings()), restoreClockOffset()]);
     storageState.setState({ settingsRead: true });
     await restoreAlarms();
     await tolerate(DUTY_LIMIT_MS, loadBoat());

@@ -5,7 +5,8 @@ import { FRESH_SAMPLER, notAfter, sampleFixes } from '../../lib/fix/sample';
 import { soundDueAlarms } from '../alarms/alarms';
 import { duties, type Duty, type FixSource } from '../duty';
 import { createQueue } from '../queue';
-import { restored } from '../restore';
+import { restored, storageState } from '../restore';
+import { redate } from './clock';
 
 const DUTY_LIMIT_MS = 14_000;
 
@@ -34,8 +35,12 @@ function sample(name: keyof typeof samplers, reports: Report[], now: number) {
 const queueOf = memoize((_: Duty) => createQueue(DUTY_LIMIT_MS));
 
 /** The one way in for real fixes, from the task and from the screen alike. */
-export async function deliverFixes(reports: Report[], source: Exclude<FixSource, 'practice'>) {
+export async function deliverFixes(given: Report[], source: Exclude<FixSource, 'practice'>) {
+  // A new runtime must read the clock's offset before it calls a fix late.
+  if (!storageState.getState().settingsRead && !given.some((report) => isFresh(report, Date.now())))
+    await restored();
   const now = Date.now();
+  const reports = redate(given, source === 'screen', now);
   const fixes = sample('all', reports, now);
   const proof = source === 'task' && sample('task', reports, now).findLast(isUsable);
   if (proof && isFresh(proof, now)) ownPosition.setState({ taskFixT: proof.t });
