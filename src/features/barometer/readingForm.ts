@@ -1,4 +1,5 @@
 import { set } from 'date-fns/set';
+import clamp from 'lodash/clamp';
 import * as z from 'zod/mini';
 import { t } from '../../i18n';
 import { writeClock, writePressure } from '../../i18n/write';
@@ -48,7 +49,11 @@ function momentFault(moment: number, now: number) {
 
 export const readingSchema = z.pipe(
   z.object({
-    pressure: requiredNumber({ most: Infinity }),
+    // Its limits depend on the unit, and come below. Hundreds of pasted digits read as infinity, which zod refuses.
+    pressure: z.pipe(
+      z.transform((typed: number | null) => typed && clamp(typed, 0, Number.MAX_VALUE)),
+      requiredNumber({ most: Infinity }),
+    ),
     unit: z.enum(PRESSURE_UNITS),
     day: requiredDay({ notFuture: true }),
     time: z.string(),

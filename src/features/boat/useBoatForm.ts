@@ -10,6 +10,8 @@ import { useCheckedForm } from '../../ui/form/useCheckedForm';
 
 const LONGEST_M = 500;
 const CALL_SIGN_CHARS = 12;
+/** The MAYDAY card can spell out only letters and digits. */
+const CALL_SIGN = /^[A-Z\d][A-Z\d ./-]*$/;
 
 const orNull = (text: z.ZodMiniString<string>) =>
   z.pipe(
@@ -27,7 +29,12 @@ function boatRules(unit: LengthUnit) {
     bowHeightM: requiredNumber(size),
     draughtM: optionalNumber(size),
     personsAboard: requiredNumber({ least: 1, most: 999, whole: true }),
-    callSign: orNull(optionalText(CALL_SIGN_CHARS).check(z.toUpperCase())),
+    callSign: orNull(
+      optionalText(CALL_SIGN_CHARS).check(
+        z.toUpperCase(),
+        emptyOr((text) => CALL_SIGN.test(text), t('boat.callSignWrong')),
+      ),
+    ),
     mmsi: orNull(z.string().check(z.overwrite(bareMmsi), emptyOr(isMmsi, t('boat.mmsiWrong')))),
     ownerName: orNull(optionalText()),
     ownerEmail: orNull(

@@ -1,8 +1,10 @@
+import { useRef } from 'react';
 import { useLivePosition } from '../../hooks/useLivePosition';
 import { t } from '../../i18n';
 import { writePosition } from '../../lib/geo/notation';
 import { freshFix, type LogEntry } from '../../lib/logbook/entry';
 import { localClockOf } from '../../lib/logbook/stamp';
+import { SECOND_MS } from '../../lib/units/time';
 import { writeEntry } from '../../services/db/logbook';
 import { entryNow } from '../../services/logbook/entries';
 import { useUnits } from '../../store/settings';
@@ -11,6 +13,9 @@ import { Inline } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { toast } from '../../ui/toast';
 import { inLine, writeWeakness } from './wording';
+
+/** A save is over long before the second half of a double tap lands. */
+const DOUBLE_TAP_MS = SECOND_MS;
 
 function PositionToLog() {
   const { fix: latestUsable, latest, now } = useLivePosition();
@@ -26,10 +31,13 @@ function PositionToLog() {
 type Props = { passageId: string; onNote: (draft: LogEntry) => void; onLogged: () => void };
 
 export function LogButtons({ passageId, onNote, onLogged }: Props) {
+  const loggedT = useRef(-Infinity);
   async function logNow() {
     const entry = entryNow(passageId, 'position');
     if (entry.lat === null) return onNote(entry);
+    if (Math.abs(entry.t - loggedT.current) < DOUBLE_TAP_MS) return;
     await writeEntry(entry);
+    loggedT.current = entry.t;
     toast(t('logbook.entry.logged', { time: localClockOf(entry) }));
     onLogged();
   }

@@ -8,6 +8,7 @@ export const boat = {
   mayday: 'For a MAYDAY call',
   personsAboard: 'Persons aboard',
   callSign: 'Call sign',
+  callSignWrong: 'A call sign has only letters and digits, such as FAB1234.',
   optional: 'Optional.',
   mmsi: 'MMSI',
   mmsiHint: 'Optional. Nine digits, from the ship’s radio licence.',

@@ -4,8 +4,11 @@ import { changeSettings } from '../settings';
 
 /** Phones give a sleeping app no sensor, so a storm watch runs the location task to stay awake. */
 export async function setStormWatch(stormWatch: boolean) {
-  await changeSettings({ stormWatch });
-  if (!stormWatch) return refreshFixSupply();
-  await askForLocation();
-  await askForNotifications();
+  try {
+    await changeSettings({ stormWatch });
+  } finally {
+    // On a full disk the switch has moved all the same, and GPS must follow it.
+    if (stormWatch) await askForLocation().then(askForNotifications);
+    else await refreshFixSupply();
+  }
 }
