@@ -8,10 +8,14 @@ export const ANCHORAGE = { lat: 47.5, lon: -2.9 };
 /** Runs in the page. Winding the clock past a database call in flight would look to the app like a hung disk. */
 function trackDatabaseCalls() {
   let inFlight = 0;
+  const answers = new EventTarget();
   window.Worker = class extends Worker {
     constructor(...given) {
       super(...given);
-      this.addEventListener('message', () => (inFlight -= 1));
+      this.addEventListener('message', () => {
+        inFlight -= 1;
+        answers.dispatchEvent(new Event('answer'));
+      });
     }
     postMessage(...message) {
       inFlight += 1;
@@ -21,6 +25,8 @@ function trackDatabaseCalls() {
   window.databaseIdle = async () => {
     const { port1, port2 } = new MessageChannel();
     do {
+      if (inFlight > 0) await new Promise((done) => answers.addEventListener('answer', done, { once: true }));
+      // An answer may lead straight to the next call.
       port2.postMessage(null);
       await new Promise((done) => (port1.onmessage = done));
     } while (inFlight > 0);

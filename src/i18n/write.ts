@@ -41,7 +41,7 @@ export function writeSpan(spanMs: number): string {
 
 export const writeAge = (ageMs: number) => t('common.ago', { span: writeSpan(ageMs) });
 
-/** In the phone's time zone, or in a `TZDate`'s own. */
+/** In the phone's time zone. */
 export const writeClock = (time: number | Date) => format(time, t('common.pattern.clock'));
 export const writeDay = (time: number | Date) => format(time, t('common.pattern.day'));
 export const writeMoment = (time: number | Date) => format(time, t('common.pattern.moment'));

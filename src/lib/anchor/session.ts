@@ -28,9 +28,6 @@ export type AnchorEvent = { t: number } &
     | { kind: 'adjust'; before: Ground; after: Ground }
   );
 
-export const isArmed = (session: AnchorSession | null) =>
-  session?.state === 'watching' || session?.state === 'alarming';
-
 export function groundOf(ground: Ground): Ground {
   const { anchorLat, anchorLon, rodeM, depthM, bowHeightM, lengthM, marginM, sector = null } = ground;
   return { anchorLat, anchorLon, rodeM, depthM, bowHeightM, lengthM, marginM, sector };

@@ -10,7 +10,7 @@ import { stretchOf, type Level, type Turn } from './turns';
 /** Further off, a port says little about the tide here. */
 export const NEAR_PORT_M = 20 * NAUTICAL_MILE_M;
 export const GOOD_SCOPE = 5;
-export const POOR_SCOPE = 3;
+const POOR_SCOPE = 3;
 const OUTLOOK_MS = 12 * HOUR_MS;
 
 /** A turn of the tide, or either end of the outlook. */

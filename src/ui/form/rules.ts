@@ -33,7 +33,7 @@ export const requiredNumber = (limits: Limits) =>
 export const optionalNumber = (limits: Limits) =>
   ruleFrom<number | null>((value) => (value === null ? undefined : numberFault(value, limits)));
 
-export const NAME_CHARS = 120;
+const NAME_CHARS = 120;
 export const NOTE_CHARS = 5000;
 
 /** Trimmed; may be empty. */
