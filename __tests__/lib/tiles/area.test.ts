@@ -10,7 +10,8 @@ import {
   planArea,
   planFault,
 } from '../../../src/lib/tiles/area';
-import { parentTile, tileAt, tilesOf, toWorld } from '../../../src/lib/tiles/mercator';
+import { parentTile, tileAt, toWorld } from '../../../src/lib/tiles/mercator';
+import { tilesOf } from '../../support/charts/grid';
 import { overviewShapes } from '../../../src/lib/tiles/overview';
 
 const SOURCES = ['seamarks', 'satellite'].map((layer) => ({

@@ -1,15 +1,7 @@
 import fc from 'fast-check';
 import { metresBetween } from '../../../src/lib/geo/sphere';
-import {
-  boundsOfTile,
-  fromWorld,
-  metresPerDp,
-  parentTile,
-  spanOf,
-  tileAt,
-  tilesOf,
-  toWorld,
-} from '../../../src/lib/tiles/mercator';
+import { fromWorld, metresPerDp, parentTile, spanOf, tileAt, toWorld } from '../../../src/lib/tiles/mercator';
+import { boundsOfTile, tilesOf } from '../../support/charts/grid';
 
 const anywhere = fc.record({
   lat: fc.double({ min: -85, max: 85, noNaN: true }),

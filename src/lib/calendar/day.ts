@@ -10,7 +10,7 @@ export type Day = string;
 export const FIRST_YEAR = 1950;
 export const LAST_YEAR = 2099;
 
-/** In the phone's time zone, or in a `TZDate`'s own. */
+/** In the phone's time zone. */
 export const dayOf = (time: number | Date): Day => lightFormat(time, 'yyyy-MM-dd');
 
 /** Noon, which no change of the clocks skips. */

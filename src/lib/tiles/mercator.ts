@@ -1,5 +1,4 @@
 import clamp from 'lodash/clamp';
-import range from 'lodash/range';
 import { EARTH_RADIUS_M, RAD, wrapSigned, type LatLon } from '../geo/sphere';
 import type { TileId } from './tileSource';
 
@@ -40,12 +39,6 @@ export function parentTile(tile: TileId, z: number): TileId {
   return { z, x: Math.floor(tile.x / share), y: Math.floor(tile.y / share) };
 }
 
-export function boundsOfTile({ z, x, y }: TileId): Bounds {
-  const latOf = (row: number) => fromWorld({ x: 0, y: row / 2 ** z }).lat;
-  const lonOf = (column: number) => (column / 2 ** z) * 360 - 180;
-  return { north: latOf(y), south: latOf(y + 1), west: lonOf(x), east: lonOf(x + 1) };
-}
-
 // Keeps an edge that lies on a tile's border, give or take rounding, from taking in the next tile.
 const HAIR_TILES = 1e-6;
 
@@ -65,8 +58,3 @@ export function spanOf({ north, south, west, east }: Bounds, z: number): TileSpa
     rows: clamp(end(to.y) - y, 1, side - y),
   };
 }
-
-export const tilesOf = ({ z, x, y, columns, rows }: TileSpan): TileId[] =>
-  range(y, y + rows).flatMap((row) =>
-    range(x, x + columns).map((column) => ({ z, x: wrapColumn(column, z), y: row })),
-  );
