@@ -80,7 +80,8 @@ async function fix(judge, where) {
   await pass(judge, 5);
   const { task, watchers, on } = phone.location;
   const arrives = on && (task?.stalled === false || (phone.appState === 'active' && watchers.size > 0));
-  await giveFix(where);
+  // A misdated fix has a stuck time. A steady error would be the phone's clock, which clockOffset.test.ts covers.
+  await giveFix({ ...where, ageS: where.ageS && where.ageS + judge.nowS });
   const counts = arrives && where.accuracy === 5 && where.ageS === 0;
   if (counts) judge.provedS = judge.nowS;
   // With storage unreadable nothing is judged, and the dead-man is what rings.
