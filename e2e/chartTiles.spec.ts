@@ -4,8 +4,9 @@ import { mbtilesOf } from '../__tests__/support/charts/tiles';
 import { fromWorld, tileAt } from '../src/lib/tiles/mercator';
 import { dropAnchor } from './support/anchoring';
 import { ANCHORAGE, expect } from './support/app';
+import { openModule } from './support/cruise';
 import { fingersOn, onChart, placeOf, shifted } from './support/gestures';
-import { openPage, pickFile, test } from './support/tileServer';
+import { pickFile, test } from './support/tileServer';
 
 const TILE = tileAt(ANCHORAGE, 17);
 /** The corner of the land, in the tile's pixels. */
@@ -35,7 +36,7 @@ test('a stored tile is enlarged in its true place under the watch, and at night 
 }) => {
   await app.moveTo({ from: CAPE });
   await app.open({ settings: { disclaimerSeen: true } });
-  await openPage(app, page, 'Chart areas');
+  await openModule(app, 'Chart areas');
   await pickFile(
     app,
     page,

@@ -2,8 +2,9 @@ import initSqlJs from 'sql.js';
 import { block, ERROR_PAGE, mbtilesOf, pictureFor } from '../__tests__/support/charts/tiles';
 import { tileAt, toWorld } from '../src/lib/tiles/mercator';
 import { ANCHORAGE, expect } from './support/app';
+import { openModule } from './support/cruise';
 import { expectAt, onChart, placeOf } from './support/gestures';
-import { addAddress, openPage, pickFile, test } from './support/tileServer';
+import { addAddress, pickFile, test } from './support/tileServer';
 
 const drawn = (page, { z, x, y }) => onChart(page, `tile-seamarks-${z}/${x}/${y}`);
 
@@ -29,11 +30,11 @@ test('an area downloaded from a troublesome server shows offline, with the grid 
   tiles,
 }) => {
   await app.open({ realClock: true });
-  await openPage(app, page, 'Chart sources');
+  await openModule(app, 'Chart sources');
   await addAddress(app, page, 'Seamarks', tiles.address);
   await app.tap('Save');
   await app.tap('Back');
-  await openPage(app, page, 'Chart areas');
+  await openModule(app, 'Chart areas');
 
   // Only a download asks for the shallow zooms.
   tiles.answer = ({ z }, response) => z < 5 && response.end(ERROR_PAGE);
@@ -57,7 +58,7 @@ test('an area downloaded from a troublesome server shows offline, with the grid 
   broken = false;
   tiles.asked = [];
   await app.restart();
-  await openPage(app, page, 'Chart areas');
+  await openModule(app, 'Chart areas');
   await app.sees(/^Stored$/);
   expect(Math.min(...tiles.asked.map(({ z }) => z))).toBe(8);
 
@@ -83,7 +84,7 @@ test('an imported file shows each tile in its place, on the chart and under the 
   const padded = (tile) => Buffer.concat([pictureFor(tile, 256), Buffer.alloc(9000, tile.x)]);
   const harbour = block(14, here.x - 1, here.y - 1, 3).map((tile) => ({ ...tile, data: padded(tile) }));
   await app.open({ realClock: true });
-  await openPage(app, page, 'Chart areas');
+  await openModule(app, 'Chart areas');
   await pickFile(app, page, 'notes.mbtiles', Buffer.concat(Array(40).fill(ERROR_PAGE)));
   await app.sees('This is not an MBTiles file.');
   const file = mbtilesOf(await initSqlJs(), harbour, { view: true });

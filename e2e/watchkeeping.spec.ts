@@ -1,11 +1,7 @@
 import { expect, test } from './support/app';
+import { openModule } from './support/cruise';
 
 test.use({ timezoneId: 'UTC' });
-
-async function openModule(app, page, name) {
-  await app.tab('More');
-  await page.getByRole('button', { name: new RegExp(`^${name}`) }).click();
-}
 
 async function enterReading(app, pressure, time) {
   await app.tap('Enter a reading');
@@ -36,14 +32,14 @@ test('check 8: the 10-minute timer notifies and rings, and an answer starts it a
 }) => {
   const notified = await watchNotifications(page);
   await app.open();
-  await openModule(app, page, 'Watch timer');
+  await openModule(app, 'Watch timer');
   await app.tap('10 min', 'radio');
   await app.tap('Start');
   await app.sees('Rings at 18:10');
 
   await page.clock.fastForward('09:00');
   await app.restart();
-  await openModule(app, page, 'Watch timer');
+  await openModule(app, 'Watch timer');
   await app.sees('Rings at 18:10');
   expect([notified, await app.sounding()]).toEqual([[], null]);
 
@@ -60,7 +56,7 @@ test('check 8: the 10-minute timer notifies and rings, and an answer starts it a
 test('check 9: 1015 and then 1011 hPa three hours apart show the storm banner', async ({ app, page }) => {
   const notified = await watchNotifications(page);
   await app.open();
-  await openModule(app, page, 'Barometer');
+  await openModule(app, 'Barometer');
   await app.sees('No pressure sensor');
   await enterReading(app, '1015', '15:00');
   await app.sees('The trend needs two readings 3 h apart.');

@@ -25,14 +25,6 @@ export const test = base.extend({
   },
 });
 
-export async function openPage(app, page, name) {
-  await app.tab('More');
-  await page
-    .getByRole('button', { name: new RegExp(`^${name}`) })
-    .last()
-    .click();
-}
-
 /** From Chart sources. */
 export async function addAddress(app, page, layer, address) {
   await page.getByRole('button', { name: new RegExp(`^${layer}`) }).click();
