@@ -2,32 +2,16 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useRoute, type NavigatorScreenParams } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ComponentType } from 'react';
-import { anchorRoutes } from './routes/anchor';
-import { chartsRoutes } from './routes/charts';
-import { logbookRoutes } from './routes/logbook';
-import { tidesRoutes } from './routes/tides';
-import { upkeepRoutes } from './routes/upkeep';
-import { watchkeepingRoutes } from './routes/watchkeeping';
+import { ROUTES, type PageParams } from './routes';
 import { TAB_ICONS, TabBar, tabOf, type Tab } from './TabBar';
 
-/** The pages that are opened from outside their tab. */
-type PageParams = Record<Tab, undefined> & { Anchorage: { id: string } };
 type TabParams = Record<`${Tab}Tab`, NavigatorScreenParams<PageParams> | undefined>;
 
 declare global {
   namespace ReactNavigation {
-    interface RootParamList extends TabParams {}
+    interface RootParamList extends TabParams, PageParams {}
   }
 }
-
-const ROUTES = {
-  ...anchorRoutes,
-  ...chartsRoutes,
-  ...logbookRoutes,
-  ...tidesRoutes,
-  ...upkeepRoutes,
-  ...watchkeepingRoutes,
-};
 
 const Bottom = createBottomTabNavigator();
 const Pages = createNativeStackNavigator();
@@ -47,11 +31,9 @@ function TabStack() {
 export function Tabs() {
   return (
     <Bottom.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={NO_HEADER}>
-      {Object.keys(TAB_ICONS)
-        .filter((tab) => tab in ROUTES)
-        .map((tab) => (
-          <Bottom.Screen key={tab} name={`${tab}Tab`} component={TabStack} />
-        ))}
+      {Object.keys(TAB_ICONS).map((tab) => (
+        <Bottom.Screen key={tab} name={`${tab}Tab`} component={TabStack} />
+      ))}
     </Bottom.Navigator>
   );
 }

@@ -1,5 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { StackActions } from '@react-navigation/native';
 import { BoatFields } from '../features/boat/BoatFields';
 import { useBoatForm } from '../features/boat/useBoatForm';
 import { t } from '../i18n';
@@ -11,18 +10,12 @@ import { Text } from '../ui/Text';
 import { toast } from '../ui/toast';
 
 export function BoatProfileScreen() {
-  const navigation = useNavigation();
   const form = useBoatForm();
-  const [saved, setSaved] = useState(false);
-  useLeaveGuard({ dirty: form.dirty, saving: saved });
-  // In an effect, so that the guard has stood down first.
-  useEffect(() => {
-    if (saved) navigation.goBack();
-  }, [saved, navigation]);
+  const leave = useLeaveGuard(form.dirty);
   const save = form.submit(async (boat) => {
     await saveBoat(boat);
     toast(t('common.saved'));
-    setSaved(true);
+    leave(StackActions.pop());
   });
   // The page is long, so a marked field may be out of sight.
   const marked = Object.keys(form.values).some((name) => form.field(name as keyof typeof form.values).error);

@@ -1,17 +1,17 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { StackActions } from '@react-navigation/native';
 import { t } from '../../i18n';
 import { MOST_CREW, type Passage } from '../../lib/logbook/passage';
 import { writePassage } from '../../services/db/logbook';
 import { startPassage } from '../../services/logbook/passages';
 import { useBoat } from '../../store/boat';
-import { Button, IconButton } from '../../ui/Button';
+import { Button } from '../../ui/Button';
 import { Heading } from '../../ui/Card';
+import { FieldButton } from '../../ui/form/FieldButton';
 import { TextField } from '../../ui/form/TextField';
 import { useCheckedForm } from '../../ui/form/useCheckedForm';
 import { useLeaveGuard } from '../../ui/form/useLeaveGuard';
 import { Page } from '../../ui/Page';
-import { Inline, Stack } from '../../ui/Stack';
+import { Inline } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { passageRules } from './passageRules';
 
@@ -19,7 +19,6 @@ const NAMES = { autoCapitalize: 'words', autoCorrect: false } as const;
 
 /** Edits `passage`, or starts a new one where the `last` one was bound. */
 export function PassageForm({ passage, last }: { passage: Passage | null; last: Passage | null }) {
-  const navigation = useNavigation();
   const ownerName = useBoat()?.ownerName;
   const form = useCheckedForm(passageRules, {
     departurePort: passage?.departurePort ?? last?.destinationPort ?? '',
@@ -27,22 +26,14 @@ export function PassageForm({ passage, last }: { passage: Passage | null; last: 
     skipper: passage?.skipper ?? last?.skipper ?? ownerName ?? '',
     crew: (passage?.crew ?? []).map(({ name, role }) => ({ name, role: role ?? '' })),
   });
-  const [savedId, setSavedId] = useState<string>();
-  useLeaveGuard({ ...form, dirty: form.dirty && !savedId });
+  const leave = useLeaveGuard(form.dirty);
   const { crew } = form.values;
 
   const save = form.submit(async (plan) => {
-    if (savedId) return;
-    if (passage) await writePassage({ ...passage, ...plan });
-    setSavedId(passage?.id ?? (await startPassage(plan)));
+    if (!passage) return leave(StackActions.replace('Passage', { id: await startPassage(plan) }));
+    await writePassage({ ...passage, ...plan });
+    leave(StackActions.pop());
   });
-
-  // Not in `save` itself: a quick save can end before the guard has been drawn as lifted.
-  const isNew = !passage;
-  useEffect(() => {
-    if (savedId)
-      navigation.dispatch(isNew ? StackActions.replace('Passage', { id: savedId }) : StackActions.pop());
-  }, [savedId, isNew, navigation]);
 
   return (
     <Page
@@ -67,22 +58,16 @@ export function PassageForm({ passage, last }: { passage: Passage | null; last: 
             label={t('logbook.passage.crewRole', { number: row + 1 })}
             {...form.field(`crew.${row}.role`)}
           />
-          <Stack gap="xs">
-            {/* As high as the fields' labels, at any text size. */}
-            <Text kind="label" aria-hidden>
-              {'\u00a0'}
-            </Text>
-            <IconButton
-              icon="person-remove"
-              label={t('logbook.passage.removeCrew', { number: row + 1 })}
-              onPress={() =>
-                form.set(
-                  'crew',
-                  crew.filter((_, other) => other !== row),
-                )
-              }
-            />
-          </Stack>
+          <FieldButton
+            icon="person-remove"
+            label={t('logbook.passage.removeCrew', { number: row + 1 })}
+            onPress={() =>
+              form.set(
+                'crew',
+                crew.filter((_, other) => other !== row),
+              )
+            }
+          />
         </Inline>
       ))}
       {crew.length < MOST_CREW ? (

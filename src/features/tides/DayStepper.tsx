@@ -2,10 +2,10 @@ import { useState } from 'react';
 import { t } from '../../i18n';
 import { writeDate } from '../../i18n/writeDate';
 import { dayAfter, isDay, type Day } from '../../lib/calendar/day';
-import { Button, IconButton } from '../../ui/Button';
+import { Button } from '../../ui/Button';
 import { DateField } from '../../ui/form/DateField';
+import { FieldButton } from '../../ui/form/FieldButton';
 import { Inline, Stack } from '../../ui/Stack';
-import { Text } from '../../ui/Text';
 
 /** A null day follows the port's today. */
 type Props = { day: Day; today: Day; onChange: (day: Day | null) => void };
@@ -18,19 +18,12 @@ export function DayStepper({ day, today, onChange }: Props) {
     if (whole) onChange(text === today ? null : text);
   }
   const step = (days: 1 | -1) => (
-    <Stack gap="xs">
-      {/* As high as the field's label, at any text size. */}
-      <Text kind="chip" aria-hidden>
-        {'\u00a0'}
-      </Text>
-      <IconButton
-        look="outlined"
-        icon={days < 0 ? 'chevron-left' : 'chevron-right'}
-        label={t(days < 0 ? 'tides.dayBefore' : 'tides.dayAfter')}
-        disabled={!isDay(dayAfter(day, days))}
-        onPress={() => choose(dayAfter(day, days))}
-      />
-    </Stack>
+    <FieldButton
+      icon={days < 0 ? 'chevron-left' : 'chevron-right'}
+      label={t(days < 0 ? 'tides.dayBefore' : 'tides.dayAfter')}
+      disabled={!isDay(dayAfter(day, days))}
+      onPress={() => choose(dayAfter(day, days))}
+    />
   );
   return (
     <Stack gap="xs">

@@ -5,10 +5,10 @@ import { t } from '../../i18n';
 import { writeDate } from '../../i18n/writeDate';
 import { dayAfter, dayOf, FIRST_YEAR, isDay, LAST_YEAR, type Day } from '../../lib/calendar/day';
 import { readDay, type DayReading } from '../../lib/calendar/readDay';
-import { Button, IconButton } from '../Button';
+import { Button } from '../Button';
 import { Inline, Stack } from '../Stack';
-import { Text } from '../Text';
 import { CalendarSheet } from './CalendarSheet';
+import { FieldButton } from './FieldButton';
 import { ruleFrom } from './rules';
 import { TextField, type FieldWords } from './TextField';
 
@@ -71,18 +71,7 @@ export function DateField({ value, onChange, monthEnds, label, hint, error, grow
           returnKeyType="done"
           selectTextOnFocus
         />
-        <Stack gap="xs">
-          {/* As high as the field's label, at any text size. */}
-          <Text kind="chip" aria-hidden>
-            {'\u00a0'}
-          </Text>
-          <IconButton
-            look="outlined"
-            icon="calendar-month"
-            label={t('calendar.open', { label })}
-            onPress={openCalendar}
-          />
-        </Stack>
+        <FieldButton icon="calendar-month" label={t('calendar.open', { label })} onPress={openCalendar} />
       </Inline>
       {!!question && (
         <Inline wrap>

@@ -31,8 +31,6 @@ export function useCheckedForm<Typed extends FieldValues, Checked>(
     values,
     set,
     dirty: formState.isDirty,
-    /** True while `submit` runs, so that a screen may leave as it saves. */
-    saving: formState.isSubmitting,
     field: <Name extends Path<Typed>>(name: Name) => ({
       value: form.getValues(name),
       onChange: (value: PathValue<Typed, Name>) => set(name, value),
