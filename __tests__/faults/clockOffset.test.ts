@@ -1,5 +1,6 @@
 import { killApp, nextFix } from '../support/app';
 import { anchorFor, heard, lieFor, lock, unlock } from '../support/night';
+import { phone } from '../support/phone';
 
 describe.each([70, -70])('a phone whose clock is %d s ahead of GPS time', (ageS) => {
   test('keeps a quiet watch, locked and in new runtimes, and rings for a drag', async () => {
@@ -21,12 +22,13 @@ test('one cached fix, handed to the screen again and again, is no clock offset',
   expect(heard()).toContain('warble');
 });
 
-test('once the clock is put right, fixes as late as the old offset count for nothing', async () => {
+test('once the clock is put right, the task’s fixes as late as the old offset count for nothing', async () => {
   await anchorFor('android');
   await lieFor(20, { ageS: 70 });
   await unlock();
   await lieFor(10);
   await lock();
+  phone.location.watchers.clear();
   await lieFor(70, { ageS: 70 });
   expect(heard()).toContain('warble');
 });

@@ -29,9 +29,12 @@ import {
   stored,
   unlock,
 } from '../support/night';
+import { sensors } from '../support/native/expo-sensors';
 import { breakCall, loopsPlaying, phone, resetPhone } from '../support/phone';
 
 const position = () => service('fixes/pipeline').ownPosition.getState();
+/** Only the task's fixes can be held up on their way. */
+const byTaskAlone = () => phone.location.watchers.clear();
 const gaps = () => anchor().events.filter(({ kind }) => kind === 'gap');
 
 describe.each(BOTH)('on %s', (os) => {
@@ -64,6 +67,7 @@ describe.each(BOTH)('on %s', (os) => {
     ['all 20 s late', { ageS: 20 }],
     ['dated an hour ahead', { ageS: -3600 }],
   ])('fixes that are %s do not hold back "GPS lost"', async (_, where) => {
+    if (where.ageS) byTaskAlone();
     await lieFor(60, where);
     expect(heard()).toEqual(['warble']);
     expect(loopsPlaying()).toEqual(['warble']);
@@ -100,10 +104,13 @@ describe.each(BOTH)('on %s', (os) => {
     expect(stored('SELECT count(*) FROM trackPoints')).toEqual([[5]]);
   });
 
-  test('a late batch, out of order, rings for a drag inside it and counts as unwatched', async () => {
+  test('a late batch rings for a drag inside it and counts as unwatched', async () => {
+    byTaskAlone();
     await wait(120);
     heard();
-    await giveLocations([0, 100, 105, 5].map((ageS) => locationOf({ ageS, metres: ageS > 5 ? 45 : 20 })));
+    // Only iOS passes on fixes that are out of order.
+    const agesS = os === 'ios' ? [0, 100, 105, 5] : [105, 100, 5, 0];
+    await giveLocations(agesS.map((ageS) => locationOf({ ageS, metres: ageS > 5 ? 45 : 20 })));
     expect(loopsPlaying()).toEqual(['foghorn']);
     expect(stored('SELECT count(*) FROM trackPoints')).toEqual([[5]]);
     expect(gaps().map(({ t, untilT }) => untilT - t)).toEqual([115_000]);
@@ -185,6 +192,63 @@ describe.each(BOTH)('on %s', (os) => {
     expect(heard()).toEqual([]);
     await drag();
     expect(heard()).toEqual(['foghorn']);
+  });
+});
+
+describe('a locked Android has a second way in for fixes', () => {
+  const lockedWatch = async (prepare) => {
+    await anchorFor('android', prepare);
+    await lock();
+  };
+
+  test('so the watch goes on with no jobs, each time it is locked, and the barometer with it', async () => {
+    await lockedWatch(() => (sensors().pressureHpa = 1013));
+    await unlock();
+    await lock();
+    phone.location.jobsRefused = true;
+    await lieFor(610);
+    expect([heard(), gaps(), phone.location.watchers.size, sensors().listening]).toEqual([[], [], 1, 0]);
+    expect(service('barometer/state').pressureOutlook.getState().latest.t).toBeGreaterThan(
+      Date.now() - 600_000,
+    );
+    await drag();
+    expect(heard()).toEqual(['foghorn']);
+  });
+
+  test('without which a clock that is put back leaves it silent for as long', async () => {
+    await lockedWatch();
+    byTaskAlone();
+    await nextFix();
+    moveClock(-120);
+    await lieFor(120, { metres: 80 });
+    expect(heard()).toEqual([]);
+    await nextFix({ metres: 80 });
+    expect(heard()).toEqual(['foghorn']);
+  });
+
+  test('which follows fixes that keep GPS time when the clock is put back', async () => {
+    await lockedWatch();
+    moveClock(-3600);
+    await lieFor(90, { ageS: -3600 });
+    expect(heard()).toEqual([]);
+    await nextFix({ ageS: -3600, metres: 80 });
+    expect(heard()).toEqual(['foghorn']);
+  });
+
+  test('and the job stays open, with its timers, until the fix that came first has been dealt with', async () => {
+    await lockedWatch();
+    breakCall('volume', 'hang');
+    await nextFix({ metres: 80 });
+    await wait(1);
+    expect(phone.notifications.shown.map(({ id }) => id)).toEqual(['alarm.drag.now']);
+  });
+
+  test('but not for a screen that only shows the position', async () => {
+    await anchorFor('android');
+    await call('fixes/supply', 'showPosition');
+    await lock();
+    await command('raiseAnchor');
+    expect(phone.location.watchers.size).toBe(0);
   });
 });
 

@@ -78,6 +78,24 @@ describe.each(BOTH)('on %s', (os) => {
     },
   );
 
+  test('a player that fails is replaced, and reported for as long as none plays', async () => {
+    await drag();
+    await wait(2);
+    breakCall('audio.play', () => {});
+    [...phone.players].forEach((player) => player.fail());
+    await nextFix({ metres: 50 });
+    expect([loopsPlaying(), failed()]).toEqual([[], ['sound']]);
+    mendCalls();
+    await lieFor(10, { metres: 50 });
+    expect([loopsPlaying(), failed(), phone.players.size]).toEqual([['foghorn'], [], 1]);
+  });
+
+  test('a loop that takes the place of the sound held ready is not cut off', async () => {
+    await call('alarms/soundTest', 'testSound', 'bell');
+    await wait(1);
+    expect(loopsPlaying()).toEqual(['bell']);
+  });
+
   test('notifications are denied: the loop still rings', async () => {
     phone.notifications.permission = 'denied';
     await drag();

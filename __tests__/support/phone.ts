@@ -20,6 +20,8 @@ const freshPhone = (os) => ({
     watchers: new Set(),
     /** A start resolves, and the task never delivers. */
     startsDead: false,
+    /** Android's ration of jobs has run out. */
+    jobsRefused: false,
   },
   taskHandlers: new Map(),
   /** What the skipper does with the system's next prompts: 'granted', 'denied', or 'ignored' for ever. */
@@ -49,6 +51,8 @@ const freshPhone = (os) => ({
   calls: {},
   players: new Set(),
   vibrating: false,
+  /** As each new window has it. */
+  navigationBar: { style: 'light', hidden: false },
   keptAwake: new Set(),
   databases: new Map(),
   sqliteHandles: 0,

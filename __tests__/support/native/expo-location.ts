@@ -56,6 +56,9 @@ export const hasStartedLocationUpdatesAsync = native('location.started', () => !
 export const watchPositionAsync = native('location.watch', (_options, watcher, onError) => {
   /** iOS ends the stream at any error. */
   watcher.fail = () => phone.location.watchers.delete(watcher) && onError?.('Location unknown');
+  // Android pauses every watcher as the app leaves the front, but not one that is started afterwards.
+  watcher.behind = phone.os === 'android' && phone.appState !== 'active';
+  phone.appStateListeners.add(() => (watcher.behind = false));
   phone.location.watchers.add(watcher);
   return { remove: () => phone.location.watchers.delete(watcher) };
 });

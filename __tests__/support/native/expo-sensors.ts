@@ -1,4 +1,5 @@
 import { phone } from '../phone';
+import { osTimeout } from '../timers';
 
 /**
  * What the phone's sensors would measure; null is a phone without that sensor, which is the default.
@@ -15,7 +16,8 @@ const sensor = (name, everyMs, measure) => ({
   setUpdateInterval: () => {},
   addListener(listener) {
     sensors().listening += 1;
-    const timer = setInterval(() => {
+    let timer = osTimeout(function report() {
+      timer = osTimeout(report, everyMs);
       const measured = sensors()[name] !== null && measure();
       // The sensor's clock counts from boot.
       if (measured) listener({ ...measured, timestamp: (Date.now() % 1e9) / 1000 });
@@ -23,7 +25,7 @@ const sensor = (name, everyMs, measure) => ({
     return {
       remove() {
         sensors().listening -= 1;
-        clearInterval(timer);
+        clearTimeout(timer);
       },
     };
   },

@@ -1,4 +1,4 @@
-import { createElement, useEffect, useImperativeHandle } from 'react';
+import { createElement, useEffect, useImperativeHandle, useState } from 'react';
 import { phone } from '../phone';
 
 // Each part is a host element of its own name with the props that it was given, so that tests can read what Google is
@@ -8,13 +8,13 @@ import { phone } from '../phone';
 export const googleView = () => (phone.googleView ??= { mounts: 0, camera: null });
 
 export const PROVIDER_GOOGLE = 'google';
-export const [Circle, Marker, Polygon, Polyline, UrlTile] = [
-  'Circle',
-  'Marker',
-  'Polygon',
-  'Polyline',
-  'UrlTile',
-];
+export const [Circle, Marker, Polygon, Polyline] = ['Circle', 'Marker', 'Polygon', 'Polyline'];
+
+/** iOS makes its layer on getting the template, which may be after the first z-index. */
+export function UrlTile({ zIndex, ...props }) {
+  const [first] = useState(zIndex);
+  return createElement('UrlTile', { ...props, zIndex: phone.os === 'ios' && zIndex === first ? 0 : zIndex });
+}
 
 export default function MapView({ ref, ...props }) {
   const { initialCamera, onRegionChangeComplete } = props;

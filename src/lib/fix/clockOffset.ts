@@ -11,7 +11,7 @@ const PROOF_MS = 2 * FIX_INTERVAL_MS - STEADY_MS;
 export type ClockOffset = { offsetMs: number; trial: { offsetMs: number; sinceT: number } | null };
 export const CLOCKS_AGREE: ClockOffset = { offsetMs: 0, trial: null };
 
-/** Learn only from fixes that come straight to the screen: in the background, a steady lag may be real lateness. */
+/** Learn only from fixes that come straight from the receiver: through the task, a steady lag may be real lateness. */
 export function learnOffset(known: ClockOffset, fixT: number, now: number): ClockOffset {
   if (isFresh({ t: fixT }, now)) return CLOCKS_AGREE;
   const offsetMs = now - fixT;

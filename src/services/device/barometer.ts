@@ -1,5 +1,6 @@
 import { Barometer, Pedometer } from 'expo-sensors';
 import { Linking, Platform } from 'react-native';
+import { SECOND_MS } from '../../lib/units/time';
 
 export type SensorAccess = 'none' | 'unasked' | 'denied' | 'granted';
 
@@ -32,13 +33,18 @@ export const pressureSensor: PressureSensor = {
   burst: () =>
     new Promise((resolve) => {
       const values: number[] = [];
-      const subscription = Barometer.addListener(({ pressure }) => {
+      let firstS: number | undefined;
+      const subscription = Barometer.addListener(({ pressure, timestamp }) => {
+        firstS ??= timestamp;
+        // By the sensor's own clock too, since timers may be frozen.
+        if ((timestamp - firstS) * SECOND_MS > BURST_MS) return finish();
         if (values.push(pressure) > 1) return;
         clearTimeout(timer);
         timer = setTimeout(finish, BURST_MS);
       });
       let timer = setTimeout(finish, FIRST_VALUE_MS);
       function finish() {
+        clearTimeout(timer);
         subscription.remove();
         resolve(values);
       }

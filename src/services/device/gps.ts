@@ -23,8 +23,10 @@ export type Gps = {
   stopTask: () => Promise<void>;
   /** True if the OS keeps tasks across restarts and has none of ours. False proves nothing. */
   taskForgotten: () => Promise<boolean>;
-  /** Fixes while the app is in front; gives the function that stops them. iOS ends them at any error. */
+  /** Fixes straight from the receiver; gives the function that stops them. iOS ends them at most errors. */
   watch: (deliver: (reports: Report[]) => void, onError: (reason: string) => void) => Promise<() => void>;
+  /** A watch pauses as the app leaves the front, but one that is started afterwards runs while the task does. */
+  watchesFromBehind?: boolean;
 };
 
 /** The OS knows the task by this name, so it never changes. */
@@ -84,5 +86,9 @@ export const gps: Gps = {
       onError,
     );
     return () => subscription.remove();
+  },
+  // Not documented: see `OnActivityEntersBackground` and `watchPositionImplAsync` in LocationModule.kt.
+  get watchesFromBehind() {
+    return Platform.OS === 'android';
   },
 };

@@ -17,6 +17,8 @@ export type Speaker = {
 
 let loaded: { sound: Sound; player: AudioPlayer } | undefined;
 let wanted: Sound | undefined;
+/** Why a player gave up, until another is heard from. `play` itself never says. */
+let failure: string | null = null;
 
 // All three each time: a field left out is reset, and only a mixing session may start in the background.
 const setMode = () =>
@@ -31,16 +33,25 @@ function unload() {
   loaded = undefined;
   attempt(() => player?.pause());
   attempt(() => player?.remove());
+  // `remove` only takes it off a list, and leaves its decoder to the garbage collector.
+  attempt(() => player?.release());
 }
 
 function load(sound: Sound) {
   if (loaded?.sound === sound) return loaded.player;
   unload();
-  const player = createAudioPlayer(LOOPS[sound]);
+  // Otherwise iOS ends the audio session 0.1 s after a pause, under the next sound if that is still loading.
+  const player = createAudioPlayer(LOOPS[sound], { keepAudioSessionActive: true });
   loaded = { sound, player };
   player.loop = true;
-  // iOS pauses when a headset drops or a call comes, and may never resume.
-  player.addListener('playbackStatusUpdate', ({ playing }) => playing || revive());
+  player.addListener('playbackStatusUpdate', ({ playing, error }) => {
+    if (loaded?.player !== player) return;
+    if (error || playing) failure = error;
+    // A player that has failed never plays again.
+    if (error) unload();
+    // iOS pauses when a headset drops or a call comes, and may never resume.
+    if (error || !playing) revive();
+  });
   return player;
 }
 
@@ -67,6 +78,7 @@ export const speaker: Speaker = {
   async loop(sound) {
     wanted = sound;
     await setMode().finally(play);
+    if (failure) throw new Error(failure);
   },
   stop() {
     wanted = undefined;

@@ -7,10 +7,18 @@ export type ColourSystemChrome = (colours: {
   page: string;
   accent: string;
   isLight: boolean;
+  isNight?: boolean;
 }) => Promise<void>;
 
-export const colourSystemChrome: ColourSystemChrome = async ({ page, isLight }) => {
-  // The style names the buttons, not the bar, whatever its types say (NavigationBarModule.kt).
-  if (Platform.OS === 'android') NavigationBar.setStyle(isLight ? 'dark' : 'light');
+export const colourSystemChrome: ColourSystemChrome = async ({ page, isLight, isNight }) => {
+  if (Platform.OS === 'android') {
+    // The style names the buttons, not the bar, whatever its types say (NavigationBarModule.kt). The library skips
+    // what it believes is set, though a window opened afresh during a watch has the defaults: so those come first.
+    NavigationBar.setStyle('light');
+    NavigationBar.setHidden(false);
+    if (isLight) NavigationBar.setStyle('dark');
+    // Its buttons cannot be made red. A swipe from the edge brings them back.
+    if (isNight) NavigationBar.setHidden(true);
+  }
   await setBackgroundColorAsync(page);
 };

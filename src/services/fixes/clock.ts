@@ -12,8 +12,8 @@ export async function restoreClockOffset() {
 }
 
 /** Dates reports by the phone's clock, which every deadline goes by. */
-export function redate(reports: Report[], straightToScreen: boolean, now: number) {
-  const newest = straightToScreen && reports.findLast(isFix);
+export function redate(reports: Report[], direct: boolean, now: number) {
+  const newest = direct && reports.findLast(isFix);
   if (newest) {
     const { offsetMs } = known;
     known = learnOffset(known, newest.t, now);

@@ -34,6 +34,24 @@ function sample(name: keyof typeof samplers, reports: Report[], now: number) {
 /** A queue each, so that a slow duty never holds up another. */
 const queueOf = memoize((_: Duty) => createQueue(DUTY_LIMIT_MS));
 
+async function handOver(fixes: Fix[], source: FixSource) {
+  const takers = (await restored()) ? duties.filter((duty) => duty.onFix) : [];
+  const handTo = (vital: boolean) =>
+    Promise.allSettled(
+      takers
+        .filter((duty) => !!duty.vital === vital)
+        .flatMap((duty) =>
+          fixes.map((fix) => {
+            const hand = async () => duty.onFix?.(fix, source);
+            return vital ? hand() : queueOf(duty)(hand);
+          }),
+        ),
+    );
+  await Promise.all([handTo(true).then(soundDueAlarms), handTo(false)]);
+}
+
+let inHand: Promise<void> | undefined;
+
 /** The one way in for real fixes, from the task and from the screen alike. */
 export async function deliverFixes(given: Report[], source: Exclude<FixSource, 'practice'>) {
   // A new runtime must read the clock's offset before it calls a fix late.
@@ -48,19 +66,7 @@ export async function deliverFixes(given: Report[], source: Exclude<FixSource, '
   if (reports.some(isFix) && misdated !== ownPosition.getState().misdated) ownPosition.setState({ misdated });
   for (const fix of fixes) ownPosition.setState({ latest: fix, ...(isUsable(fix) && { latestUsable: fix }) });
   // Surplus fixes cost nothing. An event with no fix at all is still a moment awake, to ring what is due.
-  if (!fixes.length && !misdated && reports.some(isFix)) return;
-
-  const takers = (await restored()) ? duties.filter((duty) => duty.onFix) : [];
-  const handTo = (vital: boolean) =>
-    Promise.allSettled(
-      takers
-        .filter((duty) => !!duty.vital === vital)
-        .flatMap((duty) =>
-          fixes.map((fix) => {
-            const hand = async () => duty.onFix?.(fix, source);
-            return vital ? hand() : queueOf(duty)(hand);
-          }),
-        ),
-    );
-  await Promise.all([handTo(true).then(soundDueAlarms), handTo(false)]);
+  if (fixes.length || misdated || !reports.some(isFix)) inHand = handOver(fixes, source);
+  // Only a task event keeps a locked Android and its timers awake, so it waits for a fix that the watcher brought first.
+  await inHand;
 }

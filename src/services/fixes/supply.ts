@@ -45,7 +45,7 @@ function watchAgain(reason: string) {
 }
 
 async function refreshWatcher(allowed: boolean) {
-  if (allowed && (fixesWanted() || screensWatching > 0)) {
+  if (allowed && (fixesWanted() || (screensWatching > 0 && presence.getState().drawing))) {
     await (watching ??= gps
       .watch((reports) => void deliverFixes(reports, 'screen'), watchAgain)
       .catch((error: unknown) => {
@@ -74,6 +74,14 @@ function settle(failure: unknown) {
 
 /** Starts or stops location to suit the duties and screens, so that one of them stopping never stops another. */
 export const refreshFixSupply = (): Promise<void> => enqueue(refresh).then(() => settle(null), settle);
+
+// A second way in for a locked Android. The task's fixes are jobs, which the system may ration, and the library
+// drops them for as long as the clock was put back. That moves the dead-man too, so nothing would ring.
+presence.subscribe(({ drawing }, before) => {
+  if (drawing || !before.drawing || !gps.watchesFromBehind || !fixesWanted()) return;
+  enqueue(() => refreshWatcher(false)).catch(() => {});
+  void refreshFixSupply();
+});
 
 /** For a screen that shows the position; gives the function to call when it stops. It never prompts. */
 export function showPosition() {
