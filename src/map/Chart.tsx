@@ -13,7 +13,7 @@ import { Legend, LEGEND_DP } from './Legend';
 import { MARGIN_DP, Plot } from './plot/Plot';
 import type { GoogleChoice } from './renderer';
 import type { ChartEvents, Framing, Scene } from './scene';
-import { useGround } from './useGround';
+import { useBackdrop } from './useBackdrop';
 import { useSteering } from './useSteering';
 import type { Size } from './viewpoint';
 
@@ -43,7 +43,7 @@ function MeasuredChart(props: Props & { size: Size; coveredDp: number }) {
     onGoogle,
     onRegionChange,
   });
-  const ground = useGround(
+  const backdrop = useBackdrop(
     { tiles: scene.tiles, overview: onGoogle ? undefined : scene.overview },
     view,
     size,
@@ -63,8 +63,8 @@ function MeasuredChart(props: Props & { size: Size; coveredDp: number }) {
   });
 
   const shared = { scene, size, view, onView, onTaken, onMarkerDragEnd, onLongPress };
-  const gridShows = ground.someMissing && !(onGoogle && scene.satellite);
-  const warning = ground.overview
+  const gridShows = backdrop.someMissing && !(onGoogle && scene.satellite);
+  const warning = backdrop.overview
     ? t('map.notForNavigation')
     : gridShows
       ? t('map.notDownloaded')
@@ -75,13 +75,13 @@ function MeasuredChart(props: Props & { size: Size; coveredDp: number }) {
         <GoogleChart {...shared} ref={onGoogle ? renderer : undefined} mount={google.mount} unit={unit} />
       )}
       {!onGoogle && (
-        <Plot {...shared} ref={renderer} ground={ground} clearing={clearing} unit={unit} still={still} />
+        <Plot {...shared} ref={renderer} backdrop={backdrop} clearing={clearing} unit={unit} still={still} />
       )}
       <Legend
         view={view}
         unit={unit}
         warning={warning}
-        credits={ground.credits}
+        credits={backdrop.credits}
         liftDp={onGoogle ? LOGO_DP : 0}
       />
       {!still && (

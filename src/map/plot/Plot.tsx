@@ -8,7 +8,7 @@ import type { Clearing } from '../framing';
 import { useChartInks } from '../inks';
 import { GLIDE_MS, type RendererProps } from '../renderer';
 import type { Circle } from '../scene';
-import type { Ground } from '../useGround';
+import type { Backdrop } from '../useBackdrop';
 import { Drawing, isDrawn } from './Drawing';
 import { Grid } from './Grid';
 import { MovingSheet } from './MovingSheet';
@@ -25,10 +25,10 @@ import { useWheel } from './useWheel';
 export const MARGIN_DP = 200;
 const NO_CIRCLES: readonly Circle[] = [];
 
-type Props = RendererProps & { ground: Ground; clearing: Clearing; unit: LengthUnit; still?: boolean };
+type Props = RendererProps & { backdrop: Backdrop; clearing: Clearing; unit: LengthUnit; still?: boolean };
 
 /** Our own renderer, which needs no key and no network. */
-export function Plot({ ref, scene, size, view, ground, clearing, unit, still, onTaken, ...events }: Props) {
+export function Plot({ ref, scene, size, view, backdrop, clearing, unit, still, onTaken, ...events }: Props) {
   const surface = useRef<View>(null);
   const { blank } = useChartInks();
   const liveView = useLiveView(view, events.onView);
@@ -65,12 +65,12 @@ export function Plot({ ref, scene, size, view, ground, clearing, unit, still, on
     >
       <Grid live={live} size={size} />
       <MovingSheet live={live} view={view} marginDp={MARGIN_DP}>
-        <Tiles ground={ground} view={view} sheet={sheet} />
+        <Tiles backdrop={backdrop} view={view} sheet={sheet} />
         <Drawing
           scene={scene}
           rings={rings}
           ringLabels={labels.rings}
-          cased={ground.hasPictures}
+          cased={backdrop.hasPictures}
           view={view}
           sheet={sheet}
         />

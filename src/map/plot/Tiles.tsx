@@ -8,7 +8,7 @@ import { Text } from '../../ui/Text';
 import { levelOf, type Cell, type Picture } from '../cells';
 import { useChartInks } from '../inks';
 import type { Overview, TileLayer } from '../scene';
-import type { Ground } from '../useGround';
+import type { Backdrop } from '../useBackdrop';
 import type { Size, Viewpoint } from '../viewpoint';
 import { TilePicture } from './TilePicture';
 
@@ -66,11 +66,11 @@ function useLingering(patches: Patch[], level: number, answered: boolean) {
   return settled.level !== level && Math.abs(settled.level - level) <= 2 ? settled.patches : [];
 }
 
-type Props = { ground: Ground; view: Viewpoint; sheet: Size };
+type Props = { backdrop: Backdrop; view: Viewpoint; sheet: Size };
 
 /** The overview and the tile layers. Where there is neither, the grid shows through. */
-export const Tiles = memo(function Tiles({ ground, view, sheet }: Props) {
-  const { cells, layers, overview, pictures, isMissing, allMissing } = ground;
+export const Tiles = memo(function Tiles({ backdrop, view, sheet }: Props) {
+  const { cells, layers, overview, pictures, isMissing, allMissing } = backdrop;
   const { paper } = useChartInks();
   const patches = useMemo(
     () =>

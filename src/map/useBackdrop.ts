@@ -6,10 +6,10 @@ import type { Size, Viewpoint } from './viewpoint';
 
 const NO_LAYERS: readonly TileLayer[] = [];
 
-export type Ground = ReturnType<typeof useGround>;
+export type Backdrop = ReturnType<typeof useBackdrop>;
 
 /** What lies under the scene, on the chart and `marginDp` round it, and what the legend must say about it. */
-export function useGround(
+export function useBackdrop(
   base: Pick<Scene, 'tiles' | 'overview'>,
   view: Viewpoint,
   size: Size,
