@@ -64,7 +64,7 @@ export const LEGS = {
     await app.tap('Re-anchor');
     await app.nextFix({ metres: 70, bearing: 90 });
     await app.nextFix({ metres: 70, bearing: 90 });
-    await app.sees('Re-anchoring. Not watching yet');
+    await app.sees('Not watching yet');
     await look('re-anchoring');
     await app.tap('Drop anchor here');
     await look('ready');

@@ -3,10 +3,10 @@ import { SetupView } from '../features/anchor/setup/SetupView';
 import { AdjustView } from '../features/anchor/watch/AdjustView';
 import type { Opened } from '../features/anchor/watch/WatchSheets';
 import { WatchView } from '../features/anchor/watch/WatchView';
-import { useAnchor } from '../store/anchor';
+import { useAnchor, useArmedSession } from '../store/anchor';
 
 export function AnchorScreen() {
-  const session = useAnchor((state) => (state.watch ? state.session : null));
+  const session = useArmedSession();
   const previousId = useAnchor((state) => state.session?.previousId);
   // What was open belongs to one watch, and does not greet the next.
   const [shown, setShown] = useState<{ sessionId?: string; opened: Opened }>({ opened: null });

@@ -3,6 +3,7 @@ import { NightAccount } from '../features/anchor/history/NightAccount';
 import { useRecords } from '../hooks/useRecords';
 import { t } from '../i18n';
 import { readStay } from '../services/anchor/trail';
+import { NothingYet } from '../ui/NothingYet';
 import { Page } from '../ui/Page';
 
 export function AnchorageScreen({ route }: StaticScreenProps<{ id: string }>) {
@@ -10,6 +11,13 @@ export function AnchorageScreen({ route }: StaticScreenProps<{ id: string }>) {
   return (
     <Page bare title={t('anchor.history.one')}>
       {stay && <NightAccount stay={stay} />}
+      {stay === null && (
+        <NothingYet
+          icon="anchor"
+          title={t('anchor.history.missingTitle')}
+          text={t('anchor.history.missingText')}
+        />
+      )}
     </Page>
   );
 }

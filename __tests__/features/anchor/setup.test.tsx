@@ -81,6 +81,10 @@ test('a drop marked with no numbers survives a restart, rings after 10 minutes, 
   expect(loopsPlaying()).toEqual(['chime']);
   await tap('Go to the anchor');
   await tap('Cancel the mark');
+  await tap('Keep it');
+  expect(screen.getByText(/^Marked at/)).toBeTruthy();
+  await tap('Cancel the mark');
+  await tap('Cancel the mark');
   expect(phone.notifications.pending.size).toBe(0);
   await tap('Past anchorages');
   expect(screen.getByText('No anchorages yet')).toBeTruthy();

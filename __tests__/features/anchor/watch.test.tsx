@@ -1,9 +1,9 @@
 import { replayNight } from '../../../src/lib/anchor/night';
 import { pointAt } from '../../../src/lib/geo/sphere';
 import { crumbsOf } from '../../../src/lib/trail/trail';
-import { dropAnchor, openAnchorTab } from '../../support/anchoring';
+import { dropAnchor, openAnchorTab, typeTackle } from '../../support/anchoring';
 import { ANCHORAGE, fire, launch, nextFix, screen, setAppState, tap, type, wait } from '../../support/app';
-import { loopsPlaying, phone } from '../../support/phone';
+import { breakCall, fillDisk, loopsPlaying, mendCalls, phone } from '../../support/phone';
 
 const trailState = () => require('../../../src/services/anchor/trail').trailState.getState();
 const crumbs = () => crumbsOf(trailState().trail.bands);
@@ -35,6 +35,15 @@ test('the dock shows only what is live, and a restart resumes the watch with its
     [1, 25],
   ]);
   expect(screen.getByText(/^Unwatched/)).toBeTruthy();
+
+  // A trail that could not be read is tried again by the next screen.
+  await launch();
+  breakCall('sqlite.other');
+  await tap('Anchor', 'tab');
+  expect(crumbs()).toEqual([]);
+  mendCalls();
+  await tap('Adjust');
+  expect(crumbs()).toHaveLength(2);
 });
 
 test('more rode is previewed, applied with the same anchor and trail, recorded, and can be undone', async () => {
@@ -129,7 +138,8 @@ test('re-anchoring 300 m away quiets the alarm, keeps the numbers, and keeps the
   await tap('Re-anchor');
   expect(loopsPlaying()).toEqual([]);
   await openAnchorTab();
-  expect(screen.getByText('Re-anchoring. Not watching yet')).toBeTruthy();
+  expect(screen.getByText('Re-anchoring')).toBeTruthy();
+  expect(screen.getByText('Not watching yet')).toBeTruthy();
   expect(crumbsOf(trailState().previous.trail.bands)).toHaveLength(3);
   await nextFix({ metres: 300 });
   await tap('Drop anchor here');
@@ -139,7 +149,7 @@ test('re-anchoring 300 m away quiets the alarm, keeps the numbers, and keeps the
   await tap('More', 'tab');
   await tap(/^Past anchorages/);
   await tap(/furthest 50 m/);
-  expect(readout('Alarms 1')).toBeTruthy();
+  expect(readout('Alarms 1 for drift')).toBeTruthy();
 });
 
 test('the night’s account takes a note, is shared in both forms, and is deleted with its points', async () => {
@@ -192,6 +202,20 @@ test('the early warning rings inside the circle with its own sound and reason, a
   expect(screen.getByText(/^\d+ m beyond her swing, moving N for \d+ (s|min)$/)).toBeTruthy();
   await tap('Acknowledge');
   expect(loopsPlaying()).toEqual([]);
+});
+
+test('an outage shows behind "Dragging", and a night that could not be saved says so', async () => {
+  await openAnchorTab();
+  fillDisk();
+  await typeTackle();
+  await tap('Drop anchor here');
+  await tap('Acknowledge');
+  await nextFix({ metres: 70 });
+  await wait(65);
+  expect(screen.getByText('Last good fix 1 min ago')).toBeTruthy();
+  await tap('End the watch');
+  await tap('Raise anchor');
+  expect(screen.getByText('This anchorage is not saved')).toBeTruthy();
 });
 
 test('the bedside view shows status and distance, and one tap leaves it', async () => {

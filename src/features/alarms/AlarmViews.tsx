@@ -1,9 +1,10 @@
 import { View } from 'react-native';
+import { useLowWindow } from '../../hooks/useLowWindow';
 import { t } from '../../i18n';
 import type { Alarm, AlarmKind } from '../../lib/alarms/board';
 import { answerAlarm } from '../../services/alarms/alarms';
 import { useFailedRoutes } from '../../store/alarms';
-import { useAnchor } from '../../store/anchor';
+import { useArmedSession } from '../../store/anchor';
 import { SPACE } from '../../theme/sizes';
 import { usePalette } from '../../theme/theme';
 import { Button } from '../../ui/Button';
@@ -28,23 +29,22 @@ const ICONS: Partial<Record<AlarmKind, IconName>> = {
   cannotSave: 'sd-card-alert',
 };
 
+const headingOf = (alarm: Alarm) => t(alarm.practice ? 'anchor.practice.alarm' : 'common.alarm');
+
 function Banner({ alarm, reason }: { alarm: Alarm; reason?: string | null }) {
   return (
-    <>
-      <Header title={t(alarm.practice ? 'anchor.practice.alarm' : 'common.alarm')} />
-      <Stack
-        gap="xs"
-        role="alert"
-        style={{ backgroundColor: usePalette().mob, paddingHorizontal: SPACE.lg, paddingVertical: SPACE.sm }}
-      >
-        <Text kind="readout" role="heading" ink="onMob" maxFontSizeMultiplier={1.2}>
-          {t(`alarms.${alarm.kind}.title`)}
-        </Text>
-        <Text kind="strong" ink="onMob" maxFontSizeMultiplier={1.2}>
-          {reason ?? t(`alarms.${alarm.kind}.body`)}
-        </Text>
-      </Stack>
-    </>
+    <Stack
+      gap="xs"
+      role="alert"
+      style={{ backgroundColor: usePalette().mob, paddingHorizontal: SPACE.lg, paddingVertical: SPACE.sm }}
+    >
+      <Text kind="readout" role="heading" ink="onMob" maxFontSizeMultiplier={1.2}>
+        {t(`alarms.${alarm.kind}.title`)}
+      </Text>
+      <Text kind="strong" ink="onMob" maxFontSizeMultiplier={1.2}>
+        {reason ?? t(`alarms.${alarm.kind}.body`)}
+      </Text>
+    </Stack>
   );
 }
 
@@ -67,18 +67,22 @@ function Troubles({ others }: Pick<Props, 'others'>) {
 
 export function PlainAlarm({ alarm, others }: Props) {
   const { goToAnchor, raise } = useWatchExits();
+  const low = useLowWindow();
   const finishAnchoring = () => {
     goToAnchor();
     return answerAlarm('unarmed');
   };
   return (
     <>
+      <Header title={headingOf(alarm)} />
       <Banner alarm={alarm} />
       <Scroll>
-        <View style={{ alignItems: 'center', paddingTop: SPACE.xxl }}>
-          <Icon name={ICONS[alarm.kind] ?? 'notifications-active'} ink="danger" size={120} />
-        </View>
         <Troubles others={others} />
+        {!low && (
+          <View style={{ alignItems: 'center', paddingTop: SPACE.xxl }}>
+            <Icon name={ICONS[alarm.kind] ?? 'notifications-active'} ink="danger" size={120} />
+          </View>
+        )}
       </Scroll>
       <View style={[pageColumn, { gap: SPACE.sm }]}>
         <AnswerButton kind={alarm.kind} />
@@ -94,7 +98,7 @@ export function PlainAlarm({ alarm, others }: Props) {
 }
 
 export function WatchAlarm({ alarm, others }: Props) {
-  const session = useAnchor((state) => (state.watch ? state.session : null));
+  const session = useArmedSession();
   const reason = useAlarmReason(alarm.kind);
   if (!session || !WITH_EVIDENCE.includes(alarm.kind)) return <PlainAlarm alarm={alarm} others={others} />;
   const actions = (
@@ -103,10 +107,16 @@ export function WatchAlarm({ alarm, others }: Props) {
       <AlarmExits practice={session.practice} />
     </>
   );
-  return (
+  const chart = (
     <>
       <Banner alarm={alarm} reason={reason} />
-      <ChartFrame chart={<AlarmChart session={session} />} chartShare="30%" actions={actions}>
+      <AlarmChart session={session} />
+    </>
+  );
+  return (
+    <>
+      <Header title={headingOf(alarm)} />
+      <ChartFrame chart={chart} actions={actions}>
         <AlarmFigures session={session} kind={alarm.kind} />
         <Troubles others={others} />
       </ChartFrame>

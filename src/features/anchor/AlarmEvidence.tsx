@@ -13,7 +13,7 @@ import { useRangOnJump } from './jumpOffer';
 import { useWatchExits } from './useWatchExits';
 import { useWatchScene } from './useWatchScene';
 import { useWatchStatus } from './useWatchStatus';
-import { DistanceReadout, GpsReadout } from './watch/Instruments';
+import { DistanceReadout, GpsReadout } from './WatchReadouts';
 
 /** Why it rang, in a skipper's words; null when the watch can add nothing to the alarm's own. */
 export function useAlarmReason(kind: AlarmKind) {

@@ -1,10 +1,9 @@
-import { StyleSheet } from 'react-native';
 import { t } from '../../i18n';
 import { useAnchor } from '../../store/anchor';
-import { CORNER, SPACE } from '../../theme/sizes';
+import { SPACE } from '../../theme/sizes';
 import { useCardSurface } from '../../ui/Card';
 import { Icon } from '../../ui/Icon';
-import { Stack } from '../../ui/Stack';
+import { Inline, Stack } from '../../ui/Stack';
 import { useStatusLook } from '../../ui/status';
 import { Text } from '../../ui/Text';
 import { Touchable } from '../../ui/Touchable';
@@ -19,32 +18,24 @@ export function AnchorSummary() {
   const card = useCardSurface();
   const detail = status === 'off' || status === 'marked' ? t(`anchor.summary.${status}`) : lyingWords;
   return (
-    <Touchable onPress={useWatchExits().goToAnchor} style={[status === 'off' ? card : surface, styles.tile]}>
-      <Icon name="anchor" ink={ink} size={36} />
-      <Stack gap="xs" grow>
-        <Text kind="label" ink={bodyInk}>
-          {t(practice ? 'anchor.practice.label' : 'anchor.title')}
-        </Text>
-        <Text kind="section" role="none" ink={status === 'off' ? 'text' : ink}>
-          {words}
-        </Text>
-        {!!detail && (
-          <Text kind="hint" ink={bodyInk}>
-            {detail}
+    <Touchable onPress={useWatchExits().goToAnchor} style={[card, status !== 'off' && surface]}>
+      <Inline gap="md" style={{ padding: SPACE.lg }}>
+        <Icon name="anchor" ink={ink} size={36} />
+        <Stack gap="xs" grow>
+          <Text kind="label" ink={bodyInk}>
+            {t(practice ? 'anchor.practice.label' : 'anchor.title')}
           </Text>
-        )}
-      </Stack>
-      <Icon name="chevron-right" ink={bodyInk} />
+          <Text kind="section" role="none" ink={status === 'off' ? 'text' : ink}>
+            {words}
+          </Text>
+          {!!detail && (
+            <Text kind="hint" ink={bodyInk}>
+              {detail}
+            </Text>
+          )}
+        </Stack>
+        <Icon name="chevron-right" ink={bodyInk} />
+      </Inline>
     </Touchable>
   );
 }
-
-const styles = StyleSheet.create({
-  tile: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACE.md,
-    padding: SPACE.lg,
-    borderRadius: CORNER.card,
-  },
-});

@@ -1,5 +1,6 @@
+import groupBy from 'lodash/groupBy';
 import { t } from '../../i18n';
-import { writeClock, writeLength, writeSpan, writeWind } from '../../i18n/write';
+import { writeClock, writeDay, writeLength, writeSpan, writeWind } from '../../i18n/write';
 import { anchorOf, swingRadiusM } from '../../lib/anchor/ground';
 import type { AnchorEvent } from '../../lib/anchor/session';
 import { bearingTo, metresBetween } from '../../lib/geo/sphere';
@@ -39,22 +40,26 @@ function wordsFor(event: AnchorEvent, unit: LengthUnit) {
 /** What happened during a watch, newest first. */
 export function EventLog({ armedAt, events }: { armedAt: number | null; events: readonly AnchorEvent[] }) {
   const unit = useUnits().length;
-  const lines = [...events.slice(-MOST_LINES)]
-    .reverse()
-    .map((event) => ({ time: writeClock(event.t), words: wordsFor(event, unit) }));
-  if (events.length > MOST_LINES)
-    lines.push({ time: '…', words: t('anchor.event.earlier', { count: events.length - MOST_LINES }) });
-  if (armedAt !== null) lines.push({ time: writeClock(armedAt), words: t('anchor.event.armed') });
+  const lines = events.slice(-MOST_LINES).map((event) => ({ t: event.t, words: wordsFor(event, unit) }));
+  const leftOut = events.length - lines.length;
+  if (armedAt !== null && !leftOut) lines.unshift({ t: armedAt, words: t('anchor.event.armed') });
+  const days = groupBy(lines.reverse(), (line) => writeDay(line.t));
   return (
-    <Stack gap="xs">
-      {lines.map(({ time, words }, i) => (
-        <Inline key={i} gap="md" align="flex-start">
-          <Text ink="quiet" style={{ fontVariant: ['tabular-nums'] }}>
-            {time}
-          </Text>
-          <Text style={{ flex: 1 }}>{words}</Text>
-        </Inline>
+    <Stack gap="sm">
+      {Object.entries(days).map(([day, ofDay]) => (
+        <Stack key={day} gap="xs">
+          <Text kind="hint">{day}</Text>
+          {ofDay.map((line, i) => (
+            <Inline key={i} gap="md" align="flex-start">
+              <Text ink="quiet" style={{ fontVariant: ['tabular-nums'] }}>
+                {writeClock(line.t)}
+              </Text>
+              <Text style={{ flex: 1 }}>{line.words}</Text>
+            </Inline>
+          ))}
+        </Stack>
       ))}
+      {leftOut > 0 && <Text kind="hint">{t('anchor.event.earlier', { count: leftOut })}</Text>}
     </Stack>
   );
 }

@@ -21,7 +21,7 @@ export function useWatchScene(session: AnchorSession, window: TrailWindow, draft
     const anchor = anchorOf(draft ?? session);
     const scene = layered(
       previousScene(previous),
-      limitScene(draft ? { ...session, sector: null } : session, unit, tone),
+      draft ? limitScene({ ...session, sector: null }, null, tone) : limitScene(session, unit, tone),
       draft && limitScene(draft, unit, 'preview'),
       trailScene(trail, window),
       found && foundScene(found, !!moveToOffer(draft ?? session, found)),

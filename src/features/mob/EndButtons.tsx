@@ -1,3 +1,4 @@
+import type { PropsWithChildren } from 'react';
 import { t } from '../../i18n';
 import { endMob } from '../../services/mob/commands';
 import { Button } from '../../ui/Button';
@@ -19,9 +20,11 @@ async function askThenEnd(how: 'end' | 'falseAlarm') {
   else if (how === 'end') toast(t('mob.end.done'));
 }
 
-export function EndButtons() {
+/** Its children go first in the row. */
+export function EndButtons({ children }: PropsWithChildren) {
   return (
     <Inline>
+      {children}
       {(['falseAlarm', 'end'] as const).map((how) => (
         <Button
           key={how}

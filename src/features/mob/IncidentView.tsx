@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useLowWindow } from '../../hooks/useLowWindow';
 import { t } from '../../i18n';
 import type { Incident } from '../../lib/mob/incident';
 import { putMobAway } from '../../services/mob/commands';
@@ -20,22 +21,25 @@ const BOTH_DP = 700;
 
 export function IncidentView({ incident }: { incident: Incident }) {
   const unsaved = useMob((state) => state.unsaved);
-  const both = useWindowDimensions().width >= BOTH_DP;
+  const low = useLowWindow();
+  const both = useWindowDimensions().width >= BOTH_DP && !low;
   const [callOpen, setCallOpen] = useState(false);
   const callOnly = callOpen && !both;
+  const call = !both && (
+    <Button
+      grow={low}
+      look="danger"
+      icon="campaign"
+      label={t('mob.mayday.open')}
+      onPress={() => setCallOpen(true)}
+    />
+  );
   const footer = callOnly ? (
     <Button icon="explore" label={t('mob.mayday.close')} onPress={() => setCallOpen(false)} />
   ) : (
     <>
-      {!both && (
-        <Button
-          look="danger"
-          icon="campaign"
-          label={t('mob.mayday.open')}
-          onPress={() => setCallOpen(true)}
-        />
-      )}
-      <EndButtons />
+      {!low && call}
+      <EndButtons>{low && call}</EndButtons>
     </>
   );
   const withoutCompass = (retry: () => void) => (

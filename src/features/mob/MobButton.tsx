@@ -5,7 +5,7 @@ import { CORNER, FIXED_ROW_FONT_SCALE, SPACE } from '../../theme/sizes';
 import { usePalette } from '../../theme/theme';
 import { withdrawQuestion } from '../../ui/confirm';
 import { Icon } from '../../ui/Icon';
-import { Stack } from '../../ui/Stack';
+import { Inline, Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { dismissToast } from '../../ui/toast';
 import { Touchable } from '../../ui/Touchable';
@@ -17,30 +17,33 @@ function press() {
   dismissToast();
 }
 
-export function MobButton({ large }: { large?: boolean }) {
+function LargeFace() {
   return (
-    <Touchable
-      aria-label={t('mob.buttonName')}
-      onPress={press}
-      style={[styles.button, large && styles.large, { backgroundColor: usePalette().mob }]}
-    >
+    <Inline gap="md" style={styles.large}>
+      <Icon name="support" ink="onMob" size={40} />
+      <Text kind="readout" ink="onMob">
+        {t('mob.button')}
+      </Text>
+      <Stack gap="xs" style={{ flexShrink: 1 }}>
+        <Text kind="strong" ink="onMob">
+          {t('mob.title')}
+        </Text>
+        <Text kind="hint" ink="onMob">
+          {t('mob.largeHint')}
+        </Text>
+      </Stack>
+    </Inline>
+  );
+}
+
+export function MobButton({ large }: { large?: boolean }) {
+  const surface = { backgroundColor: usePalette().mob, borderRadius: large ? CORNER.card : CORNER.control };
+  return (
+    <Touchable aria-label={t('mob.buttonName')} onPress={press} style={[surface, styles.centred]}>
       {large ? (
-        <>
-          <Icon name="support" ink="onMob" size={40} />
-          <Text kind="readout" ink="onMob">
-            {t('mob.button')}
-          </Text>
-          <Stack gap="xs" style={styles.words}>
-            <Text kind="strong" ink="onMob">
-              {t('mob.title')}
-            </Text>
-            <Text kind="hint" ink="onMob">
-              {t('mob.largeHint')}
-            </Text>
-          </Stack>
-        </>
+        <LargeFace />
       ) : (
-        <Text kind="section" role="none" ink="onMob" maxFontSizeMultiplier={FIXED_ROW_FONT_SCALE}>
+        <Text kind="section" role="none" ink="onMob" centred maxFontSizeMultiplier={FIXED_ROW_FONT_SCALE}>
           {t('mob.button')}
         </Text>
       )}
@@ -49,12 +52,6 @@ export function MobButton({ large }: { large?: boolean }) {
 }
 
 const styles = StyleSheet.create({
-  button: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: CORNER.control,
-  },
-  large: { minHeight: 88, gap: SPACE.md, padding: SPACE.md, borderRadius: CORNER.card },
-  words: { flexShrink: 1 },
+  centred: { justifyContent: 'center' },
+  large: { minHeight: 88, padding: SPACE.md, justifyContent: 'center' },
 });

@@ -1,3 +1,4 @@
+import { useLowWindow } from '../../hooks/useLowWindow';
 import { t } from '../../i18n';
 import { writeLength, writeRange, writeSpan } from '../../i18n/write';
 import { isUsable, type Fix } from '../../lib/fix/fix';
@@ -9,10 +10,10 @@ import { Notice } from '../../ui/Notice';
 import { Readout } from '../../ui/Readout';
 import { Inline, Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
+import { CompassRose } from '../compass/CompassRose';
+import { useCompassTurn } from '../compass/useCompassTurn';
 import { LocationNotice } from '../location/LocationNotice';
-import { CompassRose } from './CompassRose';
 import { MarkCard } from './MarkCard';
-import { useCompassTurn } from './useCompassTurn';
 import { useWayBack } from './useWayBack';
 import { writeElapsed } from './writeElapsed';
 
@@ -34,10 +35,11 @@ export function SteerBack({ incident }: { incident: Incident }) {
   const { upDeg, reference } = useCompassTurn(live && boat ? boat.cogDeg : null);
   const [distance = t('common.unknown'), unit] = way ? writeRange(way.distanceM, length).split(/\s/) : [];
   const bearingDeg = way?.bearingDeg ?? null;
+  const low = useLowWindow();
   const ink = live ? 'text' : 'caution';
-  const referenceName = t(`mob.compass.${reference}.title`);
-  return (
-    <Stack gap="sm">
+  const referenceName = t(`compass.${reference}.title`);
+  const figures = (
+    <>
       <Inline>
         <Readout
           giant
@@ -55,21 +57,31 @@ export function SteerBack({ incident }: { incident: Incident }) {
         />
       </Inline>
       <GpsTrouble boat={boat} live={live} now={now} />
+    </>
+  );
+  const caption = (
+    <Stack gap="xs" grow={low}>
+      <Text kind="chip">{referenceName}</Text>
+      <Text kind="hint">{t(`compass.${reference}.hint`)}</Text>
+    </Stack>
+  );
+  return (
+    <Stack gap="sm">
+      {!low && figures}
       <Inline>
         <CompassRose
-          label={t('mob.compass.name', { reference: referenceName })}
+          label={t('compass.name', { reference: referenceName })}
           upDeg={upDeg}
           bearingDeg={bearingDeg}
           live={live}
         />
         <Stack gap="sm" grow>
+          {low && figures}
           <Inline>
+            {low && caption}
             <Readout label={t('mob.elapsed')} value={writeElapsed(elapsedMs)} />
           </Inline>
-          <Stack gap="xs">
-            <Text kind="chip">{referenceName}</Text>
-            <Text kind="hint">{t(`mob.compass.${reference}.hint`)}</Text>
-          </Stack>
+          {!low && caption}
         </Stack>
       </Inline>
       <MarkCard incident={incident} />

@@ -5,6 +5,7 @@ import { Platform } from 'react-native';
 import { t } from '../../i18n';
 import { writeClock, writeSpan } from '../../i18n/write';
 import { verdictOn } from '../../lib/alarms/readiness';
+import { gapsIn, lengthOfGapMs } from '../../lib/anchor/account';
 import { showPosition } from '../../services/fixes/supply';
 import { useLoudness } from '../../store/alarms';
 import { useAnchor } from '../../store/anchor';
@@ -19,18 +20,16 @@ import { withRemedy } from './remedies';
 import { useFindings } from './useFindings';
 import { wordsFor, writeShare } from './wording';
 
-const lengthMs = (gap: { t: number; untilT: number }) => gap.untilT - gap.t;
-
 /** Gaps are the best evidence of how this phone treats the watch. */
 function GapsNotice() {
-  const gaps = useAnchor((anchor) => anchor.events).filter((event) => event.kind === 'gap');
-  const longest = maxBy(gaps, lengthMs);
+  const gaps = gapsIn(useAnchor((anchor) => anchor.events));
+  const longest = maxBy(gaps, lengthOfGapMs);
   if (!longest) return null;
   const times = { from: writeClock(longest.t), until: writeClock(longest.untilT) };
   return (
     <Notice
       tone="caution"
-      title={t('readiness.gap.title', { count: gaps.length, span: writeSpan(sumBy(gaps, lengthMs)) })}
+      title={t('readiness.gap.title', { count: gaps.length, span: writeSpan(sumBy(gaps, lengthOfGapMs)) })}
       text={t(gaps.length === 1 ? 'readiness.gap.only' : 'readiness.gap.longest', times)}
     />
   );

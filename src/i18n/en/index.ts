@@ -5,6 +5,7 @@ export { boat } from './boat';
 export { calendar } from './calendar';
 export { charts } from './charts';
 export { common } from './common';
+export { compass } from './compass';
 export { home } from './home';
 export { logbook } from './logbook';
 export { maintenance } from './maintenance';

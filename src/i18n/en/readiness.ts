@@ -1,5 +1,4 @@
 export const readiness = {
-  title: 'Ready for the night',
   andMore: '{{label}}, and {{count}} more',
   locationUnasked: { title: 'Location not allowed yet', text: 'The watch cannot see the boat without it.' },
   locationDenied: {

@@ -6,6 +6,9 @@ import type { AnchorEvent, AnchorSession } from './session';
 export const adjustmentsIn = (events: readonly AnchorEvent[]) =>
   events.filter((event) => event.kind === 'adjust');
 
+export const gapsIn = (events: readonly AnchorEvent[]) => events.filter((event) => event.kind === 'gap');
+export const lengthOfGapMs = (gap: { t: number; untilT: number }) => gap.untilT - gap.t;
+
 /** The numbers and the mark as they stood at `t`. */
 export const groundAt = (latest: Ground, events: readonly AnchorEvent[], t: number): Ground =>
   adjustmentsIn(events).find((event) => event.t > t)?.before ?? latest;
@@ -17,17 +20,13 @@ export function withLastGap(
   lastUsableT = 0,
 ): readonly AnchorEvent[] {
   if (armedAt === null || endedAt === null) return events;
-  const t = Math.max(
-    armedAt,
-    lastUsableT,
-    ...events.map((event) => (event.kind === 'gap' ? event.untilT : 0)),
-  );
+  const t = Math.max(armedAt, lastUsableT, ...gapsIn(events).map((gap) => gap.untilT));
   return endedAt - t > LOST_MS ? [...events, { kind: 'gap', t, untilT: endedAt }] : events;
 }
 
 export function accountOf(session: AnchorSession, events: readonly AnchorEvent[], now: number) {
-  const gaps = events.filter((event) => event.kind === 'gap');
-  const unwatchedMs = sumBy(gaps, (gap) => gap.untilT - gap.t);
+  const gaps = gapsIn(events);
+  const unwatchedMs = sumBy(gaps, lengthOfGapMs);
   const armedMs = (session.endedAt ?? now) - (session.armedAt ?? now);
   return {
     watchedMs: Math.max(0, armedMs - unwatchedMs),

@@ -1,3 +1,4 @@
+import pick from 'lodash/pick';
 import { bearingTo, wrapBearing, type LatLon } from '../geo/sphere';
 
 export const LONGEST_FIELD_M = 500;
@@ -13,6 +14,16 @@ export type Ground = Tackle & { anchorLat: number; anchorLon: number; sector?: N
 export const anchorOf = (ground: Pick<Ground, 'anchorLat' | 'anchorLon'>): LatLon => ({
   lat: ground.anchorLat,
   lon: ground.anchorLon,
+});
+
+export const tackleOf = (tackle: Tackle): Tackle =>
+  pick(tackle, 'rodeM', 'depthM', 'bowHeightM', 'lengthM', 'marginM');
+
+/** Without whatever else the session or form holds. */
+export const groundOf = (ground: Ground): Ground => ({
+  ...markAt(anchorOf(ground)),
+  ...tackleOf(ground),
+  sector: ground.sector ?? null,
 });
 
 type Rode = Pick<Tackle, 'rodeM' | 'depthM' | 'bowHeightM'>;

@@ -1,8 +1,7 @@
-import pick from 'lodash/pick';
 import * as z from 'zod/mini';
 import type { Report } from '../fix/fix';
 import { SECOND_MS } from '../units/time';
-import { rodeReachesBottom, type Ground } from './ground';
+import { groundOf, rodeReachesBottom, type Ground } from './ground';
 import { beginWatch, lostAt, stepWatch, type Alert, type WatchOptions } from './watch';
 
 const positive = z.number().check(z.positive());
@@ -42,10 +41,7 @@ export const nightSchema = z.object({
 export type Night = z.infer<typeof nightSchema>;
 
 export const nightOf = (ground: Ground, fixes: readonly Report[], startT: number): Night => ({
-  setup: {
-    ...pick(ground, 'anchorLat', 'anchorLon', 'rodeM', 'depthM', 'bowHeightM', 'lengthM', 'marginM'),
-    ...(ground.sector && { sector: ground.sector }),
-  },
+  setup: { ...groundOf(ground), sector: ground.sector ?? undefined },
   fixes: fixes.map(({ t, lat, lon, accuracyM, sogKn, cogDeg }) => ({
     t: (t - startT) / SECOND_MS,
     lat,
@@ -58,7 +54,7 @@ export const nightOf = (ground: Ground, fixes: readonly Report[], startT: number
 
 /** What the watch would have said that night, with `t` in the night's own seconds. */
 export function replayNight({ setup, fixes }: Night, options: WatchOptions) {
-  const alerts: Alert[] = [];
+  const alerts: (Alert | { t: number; kind: 'gps-lost' })[] = [];
   let watch = beginWatch(0);
   let lastLostT: number | null = null;
   for (const fix of fixes) {

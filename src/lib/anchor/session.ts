@@ -27,8 +27,3 @@ export type AnchorEvent = { t: number } &
     | { kind: 'gap'; untilT: number }
     | { kind: 'adjust'; before: Ground; after: Ground }
   );
-
-export function groundOf(ground: Ground): Ground {
-  const { anchorLat, anchorLon, rodeM, depthM, bowHeightM, lengthM, marginM, sector = null } = ground;
-  return { anchorLat, anchorLon, rodeM, depthM, bowHeightM, lengthM, marginM, sector };
-}

@@ -28,7 +28,7 @@ export type Watch = {
   swing: Swing | null;
 };
 
-export type Alert = { t: number; kind: 'drag' | 'sector' | 'creep' | 'gps-lost' };
+export type Alert = { t: number; kind: 'drag' | 'sector' | 'creep' };
 /** `alerts` are those that begin with this step. A report that is no fix returns `watch` itself. */
 export type Step = { watch: Watch; alerts: Alert[] };
 export type WatchOptions = { ignoreJumps: boolean };

@@ -1,6 +1,6 @@
 import type { AlarmSound } from '../../lib/alarms/sounds';
-import { swingRadiusM, type Ground } from '../../lib/anchor/ground';
-import { groundOf, type AnchorEvent, type AnchorSession } from '../../lib/anchor/session';
+import { groundOf, swingRadiusM, tackleOf, type Ground } from '../../lib/anchor/ground';
+import type { AnchorEvent, AnchorSession } from '../../lib/anchor/session';
 import { adjustWatch, beginWatch } from '../../lib/anchor/watch';
 import { LOST_MS } from '../../lib/fix/fix';
 import type { Settings } from '../../lib/settings/settings';
@@ -79,14 +79,13 @@ export async function armWatch(plan: Plan, practiceSinceT?: number) {
     watchedT: sinceT,
     events: [...state.events, ...gap],
   });
-  const { rodeM, depthM, bowHeightM, lengthM, marginM } = plan;
   await Promise.allSettled([
     // The dead-man comes before location, so that a start which delivers nothing still rings.
     setAlarm(alarmsOf(session).gpsLost, Date.now() + LOST_MS).then(refreshFixSupply),
     endAlarms('unarmed'),
     readySound(session.alarmSound),
     saveWatch(session, { events: gap }),
-    !session.practice && remember({ lastTackle: { rodeM, depthM, bowHeightM, lengthM, marginM } }),
+    !session.practice && remember({ lastTackle: tackleOf(plan) }),
   ]);
 }
 

@@ -46,7 +46,7 @@ async function judge(before: AnchorSession, watchBefore: Watch, fix: Fix) {
   const events: AnchorEvent[] = [
     ...(healthy ? gapUntil(state, fix.t) : []),
     ...alerts.flatMap(({ t, kind }) =>
-      kind === 'gps-lost' || (kind === 'creep' && !earlyWarning)
+      kind === 'creep' && !earlyWarning
         ? []
         : { t, kind, ...(kind !== 'creep' && watch.looksLikeJump && { jump: true }) },
     ),

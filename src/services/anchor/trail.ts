@@ -1,3 +1,4 @@
+import once from 'lodash/once';
 import { createStore } from 'zustand/vanilla';
 import { groundAt } from '../../lib/anchor/account';
 import { anchorOf } from '../../lib/anchor/ground';
@@ -76,12 +77,18 @@ function follow({ session, events, fix }: AnchorState, before: AnchorState) {
   }
 }
 
-let following: Promise<void> | undefined;
+const subscribe = once(() => anchorState.subscribe(follow));
+let loading: Promise<void> | undefined;
 
 /** Begins when a screen first wants the trail, so that a runtime with no screen never pays for it. */
 export function followTrail() {
-  if (following) return following;
-  anchorState.subscribe(follow);
+  subscribe();
   const { session, events } = anchorState.getState();
-  return (following = session && !session.practice ? load(session, events) : Promise.resolve());
+  return (loading ??= (session && !session.practice ? load(session, events) : Promise.resolve()).catch(
+    (error: unknown) => {
+      // The next screen tries again, or the night's trail would be missing until a restart.
+      loading = undefined;
+      throw error;
+    },
+  ));
 }

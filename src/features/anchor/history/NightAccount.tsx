@@ -15,7 +15,7 @@ import { Button } from '../../../ui/Button';
 import { RowCard } from '../../../ui/Card';
 import { ChartFrame } from '../../../ui/ChartFrame';
 import { Chip } from '../../../ui/Chip';
-import { confirm } from '../../../ui/confirm';
+import { confirmDelete } from '../../../ui/confirmDelete';
 import { FormSheet } from '../../../ui/form/FormSheet';
 import { NOTE_CHARS, optionalText } from '../../../ui/form/rules';
 import { TextField } from '../../../ui/form/TextField';
@@ -46,12 +46,7 @@ export function NightAccount({ stay }: { stay: Stay }) {
   const anchor = anchorOf(session);
 
   async function remove() {
-    const question = {
-      title: t('anchor.history.deleteTitle'),
-      text: t('anchor.history.deleteText'),
-      yes: t('common.delete'),
-    };
-    if (!(await confirm({ ...question, destructive: true }))) return;
+    if (!(await confirmDelete(t('anchor.history.deleteTitle'), t('anchor.history.deleteText')))) return;
     await deleteSession(session.id);
     navigation.goBack();
   }
@@ -82,11 +77,15 @@ export function NightAccount({ stay }: { stay: Stay }) {
             value={writeLength(session.furthestM || null, unit)}
             unit={t('anchor.watch.of', { radius: writeLength(session.radiusM, unit, 1) })}
           />
-          <Readout label={t('anchor.history.alarms')} value={String(alarms)} />
+          <Readout
+            label={t('anchor.history.alarms')}
+            value={String(alarms)}
+            unit={t('anchor.history.alarmsOf')}
+          />
           <Readout
             label={t('anchor.history.gaps')}
             value={String(gaps)}
-            unit={gaps ? writeSpan(unwatchedMs) : undefined}
+            unit={gaps ? writeSpan(unwatchedMs) : t('anchor.history.noGaps')}
           />
         </Inline>
       )}

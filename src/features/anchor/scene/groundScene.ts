@@ -26,8 +26,8 @@ export const anchorScene = (at: LatLon, draggable = false): Scene => ({
   markers: [{ id: 'anchor', at, symbol: 'anchor', ink: 'text', draggable, name: t('anchor.chart.anchor') }],
 });
 
-/** The swing circle and the no-go sector. A preview is dashed, and its sector has handles. */
-export function limitScene(ground: Ground, unit: LengthUnit, look: Tone | 'preview'): Scene {
+/** The swing circle, labelled if given a `unit`, and the no-go sector. A preview is dashed, and its sector has handles. */
+export function limitScene(ground: Ground, unit: LengthUnit | null, look: Tone | 'preview'): Scene {
   const [centre, radiusM, { sector }] = [anchorOf(ground), swingRadiusM(ground), ground];
   const preview = look === 'preview';
   const handles =
@@ -44,7 +44,7 @@ export function limitScene(ground: Ground, unit: LengthUnit, look: Tone | 'previ
         dashed: preview,
         widthDp: 2,
         fillOpacity: 0.07,
-        label: writeLength(radiusM, unit),
+        label: unit ? writeLength(radiusM, unit) : undefined,
       },
     ],
     wedges: sector

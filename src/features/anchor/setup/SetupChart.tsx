@@ -5,8 +5,9 @@ import { isFresh } from '../../../lib/fix/fix';
 import type { LatLon } from '../../../lib/geo/sphere';
 import { hasLapsed } from '../../../services/anchor/state';
 import { useUnits } from '../../../store/settings';
-import { Chip } from '../../../ui/Chip';
 import { attempt } from '../../../ui/attempt';
+import { Chip } from '../../../ui/Chip';
+import { Inline } from '../../../ui/Stack';
 import { SeaChart } from '../../charts/SeaChart';
 import { anchorScene, boatScene, layered, limitScene, rimOf } from '../scene/groundScene';
 import { previousScene, trailScene } from '../scene/trailScene';
@@ -56,18 +57,21 @@ export function SetupChart({ setup }: { setup: Setup }) {
       onMarkerDragEnd={(_, at) => place(at)}
       onLongPress={place}
     >
-      {session?.practice && <Chip tone="caution" icon="school" label={t('anchor.practice.label')} />}
-      {session && (
-        <Chip
-          tone="caution"
-          label={
-            mark
-              ? t('anchor.setup.marked', { time: writeClock(session.droppedAt) })
-              : t(hasLapsed(session) ? 'anchor.status.marked' : 'anchor.setup.reAnchoring')
-          }
-        />
-      )}
-      <GpsChip setup={setup} />
+      <Inline gap="xs" wrap style={{ pointerEvents: 'none' }}>
+        {' '}
+        {session?.practice && <Chip tone="caution" icon="school" label={t('anchor.practice.label')} />}
+        {session && !hasLapsed(session) && (
+          <Chip
+            icon="anchor"
+            label={
+              mark
+                ? t('anchor.setup.marked', { time: writeClock(session.droppedAt) })
+                : t('anchor.setup.reAnchoring')
+            }
+          />
+        )}
+        <GpsChip setup={setup} />
+      </Inline>
     </SeaChart>
   );
 }

@@ -7,15 +7,27 @@ import { startPractice } from '../../../services/anchor/practice';
 import { useFixSupply } from '../../../store/position';
 import { Button, IconButton } from '../../../ui/Button';
 import { ChartFrame } from '../../../ui/ChartFrame';
+import { confirm } from '../../../ui/confirm';
 import { Page } from '../../../ui/Page';
 import { Inline } from '../../../ui/Stack';
 import { Text } from '../../../ui/Text';
 import { LocationNotice } from '../../location/LocationNotice';
+import { StatusLine } from '../StatusLine';
 import { TideLines } from '../TideLines';
 import { BearingSheet } from './BearingSheet';
 import { SetupChart } from './SetupChart';
 import { RadiusSum, TackleFields } from './TackleFields';
 import { useSetup } from './useSetup';
+
+/** The button takes the place of "Mark only", so a double tap would otherwise lose the drop for good. */
+const confirmCancel = () =>
+  confirm({
+    title: t('anchor.setup.cancelTitle'),
+    text: t('anchor.setup.cancelText'),
+    yes: t('anchor.setup.cancelMark'),
+    no: t('anchor.setup.keepMark'),
+    destructive: true,
+  });
 
 export function SetupView({ onArmed }: { onArmed: (sessionId: string) => void }) {
   const navigation = useNavigation();
@@ -24,7 +36,9 @@ export function SetupView({ onArmed }: { onArmed: (sessionId: string) => void })
   const [byBearing, setByBearing] = useState(false);
   const located = useFixSupply((supply) => supply.access === 'granted') || !!session?.practice;
 
-  const tools = !session && (
+  const tools = session ? (
+    <StatusLine />
+  ) : (
     <>
       <Button look="plain" label={t('anchor.practice.start')} onPress={startPractice} />
       <IconButton
@@ -34,7 +48,15 @@ export function SetupView({ onArmed }: { onArmed: (sessionId: string) => void })
       />
     </>
   );
-  const actions = located && (
+  const cancel = (
+    <Button
+      grow
+      look="outlined"
+      label={t(mark ? 'anchor.setup.cancelMark' : 'anchor.setup.giveUp')}
+      onPress={async () => (!mark || (await confirmCancel())) && cancelMark()}
+    />
+  );
+  const actions = located ? (
     <>
       {mark ? (
         <Button
@@ -47,7 +69,9 @@ export function SetupView({ onArmed }: { onArmed: (sessionId: string) => void })
       )}
       <Inline align="stretch">
         <Button grow look="outlined" label={t('anchor.setup.already')} onPress={() => setByBearing(true)} />
-        {!session && (
+        {session ? (
+          cancel
+        ) : (
           <Button
             grow
             look="outlined"
@@ -55,21 +79,15 @@ export function SetupView({ onArmed }: { onArmed: (sessionId: string) => void })
             onPress={() => setup.dropHere(false)}
           />
         )}
-        {session && <Button grow look="outlined" label={t('anchor.setup.cancelMark')} onPress={cancelMark} />}
       </Inline>
     </>
+  ) : (
+    session && cancel
   );
 
   return (
-    <Page bare title={t('anchor.setup.title')} tools={tools}>
-      <ChartFrame
-        chart={<SetupChart setup={setup} />}
-        chartShare="30%"
-        actions={
-          actions ||
-          (session && <Button look="outlined" label={t('anchor.setup.cancelMark')} onPress={cancelMark} />)
-        }
-      >
+    <Page bare title={session ? undefined : t('anchor.setup.title')} tools={tools}>
+      <ChartFrame chart={<SetupChart setup={setup} />} chartShare="30%" actions={actions}>
         {!located && <LocationNotice />}
         <TackleFields form={form} names={['rodeM', 'depthM', 'marginM']} />
         {tideOnly && (

@@ -1,10 +1,11 @@
+import { View } from 'react-native';
 import { t } from '../../../i18n';
 import { writeLength } from '../../../i18n/write';
 import { rodeReachM, swingRadiusM, type Tackle } from '../../../lib/anchor/ground';
 import { useUnits } from '../../../store/settings';
 import { NumberField } from '../../../ui/form/NumberField';
 import { Notice } from '../../../ui/Notice';
-import { Inline, Stack } from '../../../ui/Stack';
+import { Inline } from '../../../ui/Stack';
 import { Text } from '../../../ui/Text';
 import type { TackleForm } from './tackleForm';
 
@@ -33,22 +34,24 @@ export function RadiusSum({ form: { tackle, tooShort } }: { form: TackleForm }) 
   const write = (metres: number | null) => writeLength(metres, unit, 1);
   if (tooShort) return null;
   return (
-    <Inline>
-      <Stack gap="xs" grow>
-        <Text kind="label">{t('anchor.setup.radius')}</Text>
-        <Text kind="hint">
-          {tackle
-            ? t('anchor.setup.sum', {
-                reach: write(rodeReachM(tackle)),
-                length: write(tackle.lengthM),
-                margin: write(tackle.marginM),
-              })
-            : t('anchor.setup.radiusUnknown')}
+    <View>
+      <Inline>
+        <Text kind="label" style={{ flex: 1 }}>
+          {t('anchor.setup.radius')}
         </Text>
-      </Stack>
-      <Text kind="readout" ink={tackle ? 'accent' : 'quiet'}>
-        {write(tackle && swingRadiusM(tackle))}
+        <Text kind="readout" ink={tackle ? 'accent' : 'quiet'}>
+          {write(tackle && swingRadiusM(tackle))}
+        </Text>
+      </Inline>
+      <Text kind="hint">
+        {tackle
+          ? t('anchor.setup.sum', {
+              reach: write(rodeReachM(tackle)),
+              length: write(tackle.lengthM),
+              margin: write(tackle.marginM),
+            })
+          : t('anchor.setup.radiusUnknown')}
       </Text>
-    </Inline>
+    </View>
   );
 }

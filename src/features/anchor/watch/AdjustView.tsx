@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { t } from '../../../i18n';
 import { writeLength } from '../../../i18n/write';
-import { anchorOf, markAt, swingRadiusM } from '../../../lib/anchor/ground';
+import { anchorOf, markAt, swingRadiusM, tackleOf } from '../../../lib/anchor/ground';
 import { firstSector, fitSector, SECTOR_HANDLES, withHandleAt } from '../../../lib/anchor/sector';
 import type { AnchorSession } from '../../../lib/anchor/session';
 import { bearingTo, metresBetween, type LatLon } from '../../../lib/geo/sphere';
@@ -27,12 +27,11 @@ import { TideLines } from '../TideLines';
 import { useWatchScene } from '../useWatchScene';
 import { useWatchStatus } from '../useWatchStatus';
 import { applyPlan } from './applyPlan';
-import { StatusLine } from './StatusLine';
+import { StatusLine } from '../StatusLine';
 
 /** Works on a draft: the watch goes on by its old numbers until "Apply". */
 export function AdjustView({ session, onClose }: { session: AnchorSession; onClose: () => void }) {
-  const { rodeM, depthM, bowHeightM, lengthM, marginM } = session;
-  const form = useTackleForm({ rodeM, depthM, bowHeightM, lengthM, marginM }, session.soundedAt);
+  const form = useTackleForm(tackleOf(session), session.soundedAt);
   const [anchor, setAnchor] = useState(anchorOf(session));
   const [sector, setSector] = useState(session.sector ?? null);
   const [byBearing, setByBearing] = useState(false);

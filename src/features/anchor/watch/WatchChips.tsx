@@ -1,9 +1,11 @@
 import { useState } from 'react';
 import { t } from '../../../i18n';
 import { writeAge, writeClock, writeLength, writeWind } from '../../../i18n/write';
+import { gapsIn } from '../../../lib/anchor/account';
 import { markAt } from '../../../lib/anchor/ground';
 import { moveToOffer } from '../../../lib/anchor/offer';
 import type { AnchorSession } from '../../../lib/anchor/session';
+import { lostAt } from '../../../lib/anchor/watch';
 import { useAnchor } from '../../../store/anchor';
 import { useUnits } from '../../../store/settings';
 import { Chip } from '../../../ui/Chip';
@@ -30,21 +32,17 @@ function FoundOffer({ session }: { session: AnchorSession }) {
   );
 }
 
-/** The latest time that went unwatched, until the skipper taps it away. */
-function GapChip() {
-  const gap = useAnchor((state) => state.events.findLast((event) => event.kind === 'gap'));
+/** An outage that goes on, even behind "Dragging"; else the last one, until the skipper taps it away. */
+function OutageChip() {
+  const { now } = useWatchStatus();
+  const { watch, events } = useAnchor();
   const [seenT, setSeenT] = useState<number>();
+  if (watch && now >= lostAt(watch))
+    return <Chip tone="danger" label={t('anchor.watch.lastFix', { age: writeAge(now - watch.usableT) })} />;
+  const gap = gapsIn(events).at(-1);
   if (!gap || gap.t === seenT) return null;
   const label = t('anchor.watch.gap', { from: writeClock(gap.t), until: writeClock(gap.untilT) });
-  return <Chip tone="caution" label={label} onPress={() => setSeenT(gap.t)} />;
-}
-
-function LastFixChip() {
-  const { status, now } = useWatchStatus();
-  const usableT = useAnchor((state) => state.watch?.usableT);
-  return status === 'gpsLost' && usableT ? (
-    <Chip tone="danger" label={t('anchor.watch.lastFix', { age: writeAge(now - usableT) })} />
-  ) : null;
+  return <Chip tone="caution" icon="close" label={label} onPress={() => setSeenT(gap.t)} />;
 }
 
 /** The tide's lines may be scrolled out of view on a small phone, and a grounding must not be. */
@@ -53,19 +51,20 @@ function TideChip({ tide }: { tide: AnchorTide | null }) {
   return flagged ? <Chip tone="caution" label={flagged.text} /> : null;
 }
 
-export function WatchChips({ session, tide }: { session: AnchorSession; tide: AnchorTide | null }) {
+type Props = { session: AnchorSession; tide: AnchorTide | null; onReadiness: () => void };
+
+export function WatchChips({ session, tide, onReadiness }: Props) {
   const jumpOffered = useJumpOffer();
   return (
     <>
       {session.practice ? (
         <Chip tone="caution" icon="school" label={t('anchor.practice.label')} />
       ) : (
-        <ReadinessWarnings />
+        <ReadinessWarnings onPress={onReadiness} />
       )}
-      <LastFixChip />
+      <OutageChip />
       <StormBanner compact />
       <TideChip tide={tide} />
-      <GapChip />
       {jumpOffered ? (
         <Chip label={t('anchor.alarm.jumpOffer')} onPress={ignoreJumps} />
       ) : (

@@ -1,3 +1,4 @@
+import type { PropsWithChildren } from 'react';
 import { t } from '../../../i18n';
 import type { AnchorSession } from '../../../lib/anchor/session';
 import { useAnchor } from '../../../store/anchor';
@@ -14,11 +15,12 @@ import { Bedside } from './Bedside';
 
 export type Opened = 'more' | 'sound' | 'ready' | 'pointer' | 'bedside' | 'adjust' | null;
 
-type Props = { session: AnchorSession; opened: Opened; open: (what: Opened) => void };
+export type WatchProps = { session: AnchorSession; opened: Opened; open: (what: Opened) => void };
 
 const ICONS = { ready: 'checklist', bedside: 'bed', pointer: 'navigation' } as const;
 
-export function WatchSheets({ session, opened, open }: Props) {
+/** Its children go under the menu. */
+export function WatchSheets({ session, opened, open, children }: PropsWithChildren<WatchProps>) {
   const { reAnchor } = useWatchExits();
   const events = useAnchor((state) => state.events);
   const close = () => open(null);
@@ -53,6 +55,7 @@ export function WatchSheets({ session, opened, open }: Props) {
               onPress={reAnchor}
             />
           </RowCard>
+          {children}
           <Heading title={t('anchor.watch.log')} />
           <EventLog armedAt={session.armedAt} events={events} />
         </>

@@ -1,10 +1,9 @@
 import { useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
+import { useNow } from '../../../hooks/useNow';
 import { t } from '../../../i18n';
 import { anchorOf } from '../../../lib/anchor/ground';
-import type { AnchorSession } from '../../../lib/anchor/session';
 import { MINUTE_MS } from '../../../lib/units/time';
-import { useNow } from '../../../hooks/useNow';
 import { useAnchor } from '../../../store/anchor';
 import { Button, IconButton } from '../../../ui/Button';
 import { ChartFrame } from '../../../ui/ChartFrame';
@@ -20,27 +19,27 @@ import { EventLog } from '../EventLog';
 import { layered } from '../scene/groundScene';
 import { WHOLE_TRAIL, type TrailWindow } from '../scene/trailScene';
 import { ScrubReadouts } from '../ScrubReadouts';
+import { StatusLine } from '../StatusLine';
 import { TideLines } from '../TideLines';
 import { useScrub } from '../useScrub';
 import { useTrail } from '../useTrail';
 import { useWatchExits } from '../useWatchExits';
 import { useWatchScene } from '../useWatchScene';
-import { Instruments } from './Instruments';
+import { WatchReadouts } from '../WatchReadouts';
 import { PracticeControls } from './PracticeControls';
-import { StatusLine } from './StatusLine';
 import { WatchChips } from './WatchChips';
-import { WatchSheets, type Opened } from './WatchSheets';
+import { WatchSheets, type WatchProps } from './WatchSheets';
 
 const WINDOWS: TrailWindow[] = [0, 1, 2, 3];
 const WINDOW_NAMES = ['tenMinutes', 'hour', 'sixHours', 'all'] as const;
 /** A tablet has room for what a phone keeps one tap away. */
 const ROOMY_DP = 600;
+/** On a lower screen the tide's lines would crowd out the chart, so they are in the sheet. */
+const TALL_DP = 760;
 
 const windowName = (window: TrailWindow) => t(`anchor.trail.window.${WINDOW_NAMES[window]}`);
 
-type Props = { session: AnchorSession; opened: Opened; open: (what: Opened) => void };
-
-export function WatchView({ session, opened, open }: Props) {
+export function WatchView({ session, opened, open }: WatchProps) {
   const [window, setWindow] = useState<TrailWindow>(WHOLE_TRAIL);
   const events = useAnchor((state) => state.events);
   const stay = { session, events, trail: useTrail().trail };
@@ -52,6 +51,9 @@ export function WatchView({ session, opened, open }: Props) {
   const { width, height } = useWindowDimensions();
   const roomy = Math.min(width, height) >= ROOMY_DP;
 
+  const tideLines = <TideLines tide={tide} />;
+  const tall = height >= TALL_DP;
+
   const tools = (
     <>
       <StatusLine />
@@ -61,7 +63,7 @@ export function WatchView({ session, opened, open }: Props) {
   );
   const chart = (
     <SeaChart scene={scrub.scene ? layered(scene, scrub.scene) : scene} framing={{ key: session.id, points }}>
-      <WatchChips session={session} tide={tide} />
+      <WatchChips session={session} tide={tide} onReadiness={() => open('ready')} />
     </SeaChart>
   );
   const actions = (
@@ -80,9 +82,9 @@ export function WatchView({ session, opened, open }: Props) {
 
   return (
     <Page bare tools={tools}>
-      <ChartFrame chart={chart} chartShare={session.practice ? '44%' : '54%'} actions={actions}>
+      <ChartFrame chart={chart} chartShare="36%" actions={actions}>
         {session.practice ? <PracticeControls /> : <LocationNotice />}
-        {scrub.moment ? <ScrubReadouts moment={scrub.moment} /> : <Instruments radiusM={session.radiusM} />}
+        {scrub.moment ? <ScrubReadouts moment={scrub.moment} /> : <WatchReadouts radiusM={session.radiusM} />}
         {roomy && (
           <Choice
             label={t('anchor.trail.label')}
@@ -113,10 +115,12 @@ export function WatchView({ session, opened, open }: Props) {
             />
           )}
         </Inline>
-        <TideLines tide={tide} />
+        {tall && tideLines}
         {roomy && width > height && <EventLog armedAt={session.armedAt} events={events} />}
       </ChartFrame>
-      <WatchSheets session={session} opened={opened} open={open} />
+      <WatchSheets session={session} opened={opened} open={open}>
+        {!tall && tideLines}
+      </WatchSheets>
     </Page>
   );
 }

@@ -1,12 +1,12 @@
-import { t } from '../../../i18n';
-import { writeLength } from '../../../i18n/write';
-import { isFresh, isUsable } from '../../../lib/fix/fix';
-import { writeBearing } from '../../../lib/geo/notation';
-import { useAnchor } from '../../../store/anchor';
-import { useUnits } from '../../../store/settings';
-import { Readout } from '../../../ui/Readout';
-import { Inline } from '../../../ui/Stack';
-import { useWatchStatus } from '../useWatchStatus';
+import { t } from '../../i18n';
+import { writeLength } from '../../i18n/write';
+import { isFresh, isUsable } from '../../lib/fix/fix';
+import { writeBearing } from '../../lib/geo/notation';
+import { useAnchor } from '../../store/anchor';
+import { useUnits } from '../../store/settings';
+import { Readout } from '../../ui/Readout';
+import { Inline } from '../../ui/Stack';
+import { useWatchStatus } from './useWatchStatus';
 
 export function GpsReadout() {
   const { now } = useWatchStatus();
@@ -24,14 +24,13 @@ export function GpsReadout() {
   );
 }
 
-type Props = { radiusM: number; giant?: boolean };
+type Props = { radiusM: number };
 
-export function DistanceReadout({ radiusM, giant }: Props) {
+export function DistanceReadout({ radiusM }: Props) {
   const { lying } = useWatchStatus();
   const unit = useUnits().length;
   return (
     <Readout
-      giant={giant}
       label={t('anchor.watch.distance')}
       value={writeLength(lying?.distanceM, unit)}
       unit={t('anchor.watch.of', { radius: writeLength(radiusM, unit, 1) })}
@@ -40,18 +39,17 @@ export function DistanceReadout({ radiusM, giant }: Props) {
   );
 }
 
-export function Instruments({ radiusM, giant }: Props) {
+export function WatchReadouts({ radiusM }: Props) {
   const { lying } = useWatchStatus();
   return (
     <Inline>
-      <DistanceReadout radiusM={radiusM} giant={giant} />
+      <DistanceReadout radiusM={radiusM} />
       <Readout
-        giant={giant}
         label={t('anchor.watch.bearing')}
         value={lying ? writeBearing(lying.toAnchorDeg) : t('common.unknown')}
         unit={t('anchor.watch.toAnchor')}
       />
-      {!giant && <GpsReadout />}
+      <GpsReadout />
     </Inline>
   );
 }

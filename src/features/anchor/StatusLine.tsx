@@ -1,9 +1,9 @@
-import { FIXED_ROW_FONT_SCALE } from '../../../theme/sizes';
-import { Icon } from '../../../ui/Icon';
-import { Inline } from '../../../ui/Stack';
-import { useStatusLook } from '../../../ui/status';
-import { Text } from '../../../ui/Text';
-import { useWatchStatus } from '../useWatchStatus';
+import { FIXED_ROW_FONT_SCALE } from '../../theme/sizes';
+import { Icon } from '../../ui/Icon';
+import { Inline } from '../../ui/Stack';
+import { useStatusLook } from '../../ui/status';
+import { Text } from '../../ui/Text';
+import { useWatchStatus } from './useWatchStatus';
 
 /** One short word fits at title size beside the header's buttons. */
 const SHORT_CHARS = 8;

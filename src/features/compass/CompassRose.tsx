@@ -1,5 +1,5 @@
 import range from 'lodash/range';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import Svg, { Circle, Path, Text as SvgText } from 'react-native-svg';
 import { t } from '../../i18n';
@@ -8,6 +8,8 @@ import { FONT } from '../../theme/fonts';
 import { usePalette } from '../../theme/theme';
 
 const VIEW_BOX = '-100 -100 200 200';
+/** So that the whole arrow shows on a phone on its side. */
+const MOST_OF_HEIGHT = 0.5;
 const RIM = 90;
 const POINTS = ['N', 'E', 'S', 'W'] as const;
 
@@ -24,9 +26,10 @@ type Props = { label: string; upDeg: SharedValue<number>; bearingDeg: number | n
 /** A card that turns under a fixed lubber mark. Its arrow is hollow while the bearing is not live. */
 export function CompassRose({ label, upDeg, bearingDeg, live }: Props) {
   const { panel, outline, text, danger, accent } = usePalette();
+  const maxWidth = useWindowDimensions().height * MOST_OF_HEIGHT;
   const turned = useAnimatedStyle(() => ({ transform: [{ rotate: `${-upDeg.get()}deg` }] }), [upDeg]);
   return (
-    <View accessible role="img" aria-label={label} style={styles.square}>
+    <View accessible role="img" aria-label={label} style={[styles.square, { maxWidth }]}>
       <Animated.View testID="compass-card" style={[StyleSheet.absoluteFill, turned]}>
         <Svg width="100%" height="100%" viewBox={VIEW_BOX}>
           <Circle r={RIM} fill={panel} stroke={outline} strokeWidth={1.5} />
@@ -41,7 +44,7 @@ export function CompassRose({ label, upDeg, bearingDeg, live }: Props) {
               fontSize={16}
               fill={text}
             >
-              {t(`mob.compass.points.${point}`)}
+              {t(`compass.points.${point}`)}
             </SvgText>
           ))}
           {bearingDeg === null ? (
