@@ -13,5 +13,19 @@ function throughService(handler) {
   };
 }
 
+/** In the background, iOS's library holds fixes until the newest is dated `deferredUpdatesInterval` after the last. */
+function throughDeferral(handler) {
+  let [held, lastT] = [[], -Infinity];
+  return async (event) => {
+    if (!event.data) return handler(event);
+    held.push(...event.data.locations);
+    const { deferredUpdatesInterval = 0 } = phone.location.task.options;
+    if (phone.appState !== 'active' && held.at(-1).timestamp - lastT < deferredUpdatesInterval) return;
+    const locations = held;
+    [held, lastT] = [[], held.at(-1).timestamp];
+    await handler({ data: { locations } });
+  };
+}
+
 export const defineTask = (name, handler) =>
-  void phone.taskHandlers.set(name, phone.os === 'android' ? throughService(handler) : handler);
+  void phone.taskHandlers.set(name, (phone.os === 'android' ? throughService : throughDeferral)(handler));

@@ -69,6 +69,8 @@ export const gps: Gps = {
       pausesUpdatesAutomatically: false,
       activityType: Location.ActivityType.OtherNavigation,
       showsBackgroundLocationIndicator: true,
+      // With the default of 0, iOS holds back every fix for as long as the clock was put back.
+      ...(Platform.OS === 'ios' && { deferredUpdatesInterval: Number.MIN_SAFE_INTEGER }),
       foregroundService: {
         notificationTitle: t('common.location.serviceTitle'),
         notificationBody: t('common.location.serviceBody'),
