@@ -1,9 +1,7 @@
-import findLast from 'lodash/findLast';
 import maxBy from 'lodash/maxBy';
-import sortedIndexBy from 'lodash/sortedIndexBy';
 import { MINUTE_MS } from '../units/time';
 import { PRESSURE_SOURCES, readingsFrom, type PressureReading } from './reading';
-import { inTenths, REACH_MS, TENDENCY_MS, threeHoursBefore } from './tendency';
+import { inTenths, NEAR_MS, TENDENCY_MS } from './tendency';
 
 /** A fall of the glass that has met the storm rule, first at `sinceT` and last at `toT`. */
 export type Fall = {
@@ -20,35 +18,35 @@ const SUDDEN = { hPa: 2, withinMs: 30 * MINUTE_MS };
 /** A fall has ended once it is under this share of the threshold, so that hovering round it warns only once. */
 const EASED_SHARE = 0.5;
 
-/** The readings of the 3 h up to `last`, from the highest on: a drop counts without waiting for the 3 h to pass. */
-function descentTo(last: PressureReading, inReach: readonly PressureReading[]) {
-  const fromT = Math.min(last.t - TENDENCY_MS, threeHoursBefore(last, inReach)?.t ?? Infinity);
-  const span = inReach.filter(({ t }) => t >= fromT);
-  const highestHpa = Math.max(...span.map(({ hPa }) => hPa));
-  const peak = findLast(span, { hPa: highestHpa }) ?? last;
-  return { peak, after: span.filter(({ t }) => t > peak.t) };
-}
+/** Whether a reading is too old for the 3 h from `startT`. One just before counts, unless the `next` lies nearer. */
+const isLeftBehind = ({ t }: PressureReading, next: PressureReading, startT: number) =>
+  startT - t > Math.min(NEAR_MS, Math.abs(startT - next.t));
 
-function hasStep(peak: PressureReading, after: readonly PressureReading[]) {
-  return after.some((reading, i) => {
-    const before = after[i - 1] ?? peak;
+function hasStep(descent: readonly PressureReading[]) {
+  return descent.some((reading, i) => {
+    const before = descent[i - 1] ?? reading;
     return reading.t - before.t <= SUDDEN.withinMs && inTenths(before.hPa - reading.hPa) >= SUDDEN.hPa;
   });
 }
 
-/** Walks back from the latest reading to where the fall began, so that calm weather costs one step. */
-function fallIn(readings: readonly PressureReading[], thresholdHpa: number) {
-  let fall: Fall | undefined;
-  for (const [back, last] of [...readings].reverse().entries()) {
-    const first = sortedIndexBy(readings, { ...last, t: last.t - REACH_MS }, 't');
-    const { peak, after } = descentTo(last, readings.slice(first, readings.length - back));
+/** Each reading is set against the highest of its 3 h, so that a drop counts without waiting for them to pass. */
+function fallIn(readings: readonly PressureReading[], thresholdHpa: number): Fall | undefined {
+  let fall: Omit<Fall, 'sudden'> | undefined;
+  let first = 0;
+  // Those of the 3 h that are higher than all after them, and so the highest first.
+  const highs: PressureReading[] = [];
+  for (const last of readings) {
+    while (isLeftBehind(readings[first]!, readings[first + 1] ?? last, last.t - TENDENCY_MS))
+      if (highs[0] === readings[first++]) highs.shift();
+    while (highs.length && highs.at(-1)!.hPa <= last.hPa) highs.pop();
+    highs.push(last);
+    const peak = highs[0]!;
     const dropHpa = inTenths(peak.hPa - last.hPa);
-    if (dropHpa < EASED_SHARE * thresholdHpa) break;
-    if (dropHpa < thresholdHpa) continue;
-    fall ??= { sinceT: last.t, dropHpa, fromT: peak.t, toT: last.t, sudden: hasStep(peak, after) };
-    fall.sinceT = last.t;
+    if (dropHpa < EASED_SHARE * thresholdHpa) fall = undefined;
+    if (dropHpa >= thresholdHpa)
+      fall = { sinceT: fall?.sinceT ?? last.t, dropHpa, fromT: peak.t, toT: last.t };
   }
-  return fall;
+  return fall && { ...fall, sudden: hasStep(readings.filter(({ t }) => t >= fall.fromT && t <= fall.toT)) };
 }
 
 /** The fall that has met the rule and not yet ended, if any. `readings` are oldest first. */

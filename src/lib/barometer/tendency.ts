@@ -3,7 +3,8 @@ import { HOUR_MS, MINUTE_MS } from '../units/time';
 import type { PressureReading } from './reading';
 
 export const TENDENCY_MS = 3 * HOUR_MS;
-const NEAR_MS = 30 * MINUTE_MS;
+/** How far from 3 h old a reading may be, and still stand for then. */
+export const NEAR_MS = 30 * MINUTE_MS;
 /** The furthest back that a reading is ever compared with. */
 export const REACH_MS = TENDENCY_MS + NEAR_MS;
 
@@ -11,7 +12,7 @@ export const REACH_MS = TENDENCY_MS + NEAR_MS;
 export const inTenths = (hPa: number) => (Math.sign(hPa) * Math.round(Math.abs(hPa) * 10 + 1e-6)) / 10 + 0;
 
 /** The reading of the same source that lies nearest to 3 h before, if any is within half an hour of that. */
-export function threeHoursBefore(reading: PressureReading, readings: readonly PressureReading[]) {
+function threeHoursBefore(reading: PressureReading, readings: readonly PressureReading[]) {
   const offMs = ({ t }: PressureReading) => Math.abs(reading.t - TENDENCY_MS - t);
   return minBy(
     readings.filter((other) => other.source === reading.source && offMs(other) <= NEAR_MS),
