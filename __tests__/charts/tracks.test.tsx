@@ -32,8 +32,8 @@ test('a track goes on with the app locked or dead, and can be renamed, shared an
   }
   await launch();
   await openPage('Tracks');
-  expect(screen.getByText('Recording · 0.27 NM')).toBeTruthy();
   await wait(61);
+  expect(screen.getByText('Waiting for GPS · 0.27 NM')).toBeTruthy();
   await sail(826, 926);
   await stop();
   expect(phone.location.task).toBeNull();
@@ -56,10 +56,10 @@ test('a track goes on with the app locked or dead, and can be renamed, shared an
   ).toEqual([6, 2]);
   expect(text).toMatch(/<\/trkseg>\n<\/trk><\/gpx>\n$/);
 
-  await tap('Delete');
+  await tap('Delete track');
   await tap('Cancel');
   expect(pointCount()).toBe(8);
-  await tap('Delete');
+  await tap('Delete track');
   await tap('Delete');
   expect(screen.getByText('No tracks yet')).toBeTruthy();
   expect(pointCount()).toBe(0);

@@ -8,6 +8,7 @@ import { useAreaOutlines } from '../features/charts/useAreaOutlines';
 import { useAreaPlan } from '../features/charts/useAreaPlan';
 import { writeFault, writeLayers, writePlan } from '../features/charts/words';
 import { t } from '../i18n';
+import { inLine } from '../i18n/inLine';
 import { writePosition } from '../lib/geo/notation';
 import type { Bounds, Camera } from '../map/scene';
 import { useOwnPosition } from '../store/position';
@@ -68,7 +69,9 @@ export function ChartDownloadScreen() {
               value={depth}
               onChange={setDepth}
             />
-            <Text kind="hint">{`${t(`charts.download.depths.z${depth}`)} · ${writeLayers(plan.sources)}`}</Text>
+            <Text kind="hint">
+              {inLine(t(`charts.download.depths.z${depth}`), writeLayers(plan.sources))}
+            </Text>
           </>
         )}
       </ChartFrame>

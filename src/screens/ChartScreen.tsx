@@ -25,7 +25,7 @@ export function ChartScreen() {
   const actions = (
     <Inline>
       <RecordButton />
-      <Button look="outlined" icon="timeline" label={t('tracks.title')} onPress={() => navigate('Tracks')} />
+      <Button look="outlined" icon="route" label={t('tracks.title')} onPress={() => navigate('Tracks')} />
     </Inline>
   );
   return (

@@ -4,7 +4,7 @@ import { StormBanner } from '../features/barometer/StormBanner';
 import { LookoutNotice } from '../features/home/LookoutNotice';
 import { ModuleTiles } from '../features/home/ModuleTiles';
 import { NoBoatRow } from '../features/home/NoBoatRow';
-import { OverdueRow } from '../features/home/OverdueRow';
+import { OverdueSummary } from '../features/home/OverdueSummary';
 import { Instruments } from '../features/location/Instruments';
 import { LocationNotice } from '../features/location/LocationNotice';
 import { MobButton } from '../features/mob/MobButton';
@@ -12,7 +12,6 @@ import { NightButton } from '../features/settings/NightButton';
 import { NextTidesSummary } from '../features/tides/NextTidesSummary';
 import { t } from '../i18n';
 import { useBoat } from '../store/boat';
-import { Card } from '../ui/Card';
 import { Page } from '../ui/Page';
 import { Stack } from '../ui/Stack';
 
@@ -26,13 +25,9 @@ export function HomeScreen() {
         <LookoutNotice />
         <LocationNotice />
         <Instruments />
-        <OverdueRow />
-        <Card>
-          <PressureSummary />
-        </Card>
-        <Card>
-          <NextTidesSummary />
-        </Card>
+        <OverdueSummary />
+        <PressureSummary />
+        <NextTidesSummary />
         <NoBoatRow />
       </Stack>
       <ModuleTiles />

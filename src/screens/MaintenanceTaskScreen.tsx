@@ -4,6 +4,7 @@ import { FlatList } from 'react-native';
 import { RecordCard } from '../features/maintenance/RecordCard';
 import { RecordSheet } from '../features/maintenance/RecordSheet';
 import { TaskCard } from '../features/maintenance/TaskCard';
+import { TaskTools } from '../features/maintenance/TaskTools';
 import { useSchedule } from '../features/maintenance/useSchedule';
 import { useRecords } from '../hooks/useRecords';
 import { t } from '../i18n';
@@ -35,6 +36,7 @@ export function MaintenanceTaskScreen({ route }: StaticScreenProps<{ id: string 
     <Page
       bare
       title={title}
+      tools={<TaskTools task={shown.task} />}
       footer={<Button icon="add" label={t('maintenance.record.add')} onPress={() => open({})} />}
     >
       <FlatList

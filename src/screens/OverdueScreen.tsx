@@ -5,7 +5,7 @@ import { TaskRow } from '../features/maintenance/TaskRow';
 import { GearRow } from '../features/safety/GearRow';
 import { GearSheet } from '../features/safety/GearSheet';
 import { t } from '../i18n';
-import type { SafetyItem } from '../lib/safety/checklist';
+import type { ListedItem } from '../lib/safety/checklist';
 import { useSettings } from '../store/settings';
 import { RowCard } from '../ui/Card';
 import { NothingYet } from '../ui/NothingYet';
@@ -17,10 +17,10 @@ export function OverdueScreen() {
   const overdue = useOverdue();
   const wayTo = useWayTo();
   const zone = useSettings((state) => state.safetyZone);
-  const [opened, open] = useState<SafetyItem>();
+  const [opened, open] = useState<ListedItem>();
   if (!overdue) return <Page title={t('home.overdue.title')} />;
   const { expired, due, soon, today } = overdue;
-  const gearRow = (item: SafetyItem) => (
+  const gearRow = (item: ListedItem) => (
     <GearRow key={item.id} item={item} zone={zone} today={today} onOpen={open} />
   );
   return (

@@ -4,6 +4,7 @@ import { useWayTo } from '../features/home/modules';
 import { ThemeSheet, UnitsSheet } from '../features/settings/DisplaySheets';
 import { StormSheet } from '../features/settings/StormSheet';
 import { t } from '../i18n';
+import { inLine } from '../i18n/inLine';
 import { writePressure } from '../i18n/write';
 import { changeSettings } from '../services/settings';
 import { useSettings } from '../store/settings';
@@ -38,7 +39,7 @@ export function SettingsScreen() {
         <Row
           icon="straighten"
           label={t('settings.units.title')}
-          summary={unitsInUse.join(' · ')}
+          summary={inLine(...unitsInUse)}
           onPress={() => open('units')}
         />
         <Row

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { PortFinder } from '../features/tides/PortFinder';
 import { PortHeading } from '../features/tides/PortHeading';
@@ -11,7 +12,7 @@ import { Page } from '../ui/Page';
 import { useBackButton } from '../ui/useBackButton';
 
 function CloseFinder({ onClose }: { onClose: () => void }) {
-  useBackButton(onClose);
+  useBackButton(onClose, useIsFocused());
   return <IconButton icon="close" label={t('common.close')} onPress={onClose} />;
 }
 

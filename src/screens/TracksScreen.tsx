@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { FlatList } from 'react-native';
 import { RecordButton } from '../features/tracks/RecordButton';
 import { RecordingNotices } from '../features/tracks/RecordingNotices';
+import { RunningTrack } from '../features/tracks/RunningTrack';
 import { TrackSheet } from '../features/tracks/TrackSheet';
 import { writeTrackMiles, writeTrackTimes } from '../features/tracks/words';
 import { useRecords } from '../hooks/useRecords';
@@ -11,7 +12,6 @@ import { useRecorder } from '../store/tracks';
 import { SPACE } from '../theme/sizes';
 import { RowCard } from '../ui/Card';
 import { NothingYet } from '../ui/NothingYet';
-import { Notice } from '../ui/Notice';
 import { Page, pageColumn } from '../ui/Page';
 import { Row } from '../ui/Row';
 import { Inline, Stack } from '../ui/Stack';
@@ -38,18 +38,12 @@ export function TracksScreen() {
         ListHeaderComponent={
           <Stack>
             <RecordingNotices />
-            {running && (
-              <Notice
-                tone="good"
-                title={t('tracks.recordingSoFar', { miles: writeTrackMiles(running) })}
-                text={running.name}
-              />
-            )}
+            {running && <RunningTrack track={running} />}
           </Stack>
         }
         ListEmptyComponent={
           tracks && !running ? (
-            <NothingYet icon="timeline" title={t('tracks.none.title')} text={t('tracks.none.text')} />
+            <NothingYet icon="route" title={t('tracks.none.title')} text={t('tracks.none.text')} />
           ) : null
         }
         renderItem={({ item }) => (

@@ -108,6 +108,8 @@ test('a day with no entry is flagged until it is written up, and closing stops t
   await skipDays(3);
   expect(screen.getAllByText('No entry')).toHaveLength(1);
   await tap('Reopen');
+  expect(screen.getByText('Reopen this passage?')).toBeTruthy();
+  await tap('Reopen');
   expect(screen.getAllByText('No entry')).toHaveLength(4);
 });
 
@@ -124,7 +126,7 @@ test('editing changes only what was retyped, survives a failed save, and is expo
   expect(screen.getByText('That time is still to come.')).toBeTruthy();
   await type('Date', 'today');
   await type(/^Time/, 'noonish');
-  expect(screen.getByText('Type a time, such as 14:05.')).toBeTruthy();
+  expect(screen.getByText('Type a time, such as 14:30 or 1430.')).toBeTruthy();
   await type(/^Time/, new Date(logged.t).toTimeString().slice(0, 5));
   fillDisk();
   await tap('Save');

@@ -66,6 +66,9 @@ test('a lower meter reading, and a service with no hours or fewer, are questione
   await saveForm({ 'Engine hours': '150' });
   expect(seen(/last done at 200 h, and this later service is at 150 h/)).toBeTruthy();
   await tap('Keep editing');
+  await saveForm({ 'Engine hours': '3200' });
+  // Mending the slip mends the meter that it set.
+  await tap(/3200 h/);
   await saveForm({ 'Engine hours': '320' });
   await tap('Back');
 

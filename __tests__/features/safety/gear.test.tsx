@@ -8,6 +8,10 @@ test('ticks, dates and items of the skipper’s own are kept across zones and a 
   await tap('Coastal', 'radio');
   await tap('Lifejackets aboard');
   await tap(/^Red hand flares/, 'button');
+  await saveForm({ Quantity: '2' });
+  await tap('Red hand flares aboard');
+  expect(seen('Too few: 3 needed')).toBeTruthy();
+  await tap(/^Red hand flares/, 'button');
   await type('Expiry date', '06/2027');
   expect(seen('Wednesday 30 June 2027')).toBeTruthy();
   await saveForm({ Quantity: '4' });
@@ -29,7 +33,7 @@ test('ticks, dates and items of the skipper’s own are kept across zones and a 
   await tap('Offshore', 'radio');
   expect(screen.getByRole('checkbox', { name: 'Lifejackets aboard', checked: true })).toBeTruthy();
   expect(seen(/level 150/)).toBeTruthy();
-  expect(seen('1 of 23 required items ready')).toBeTruthy();
+  expect(seen('2 of 23 required items ready')).toBeTruthy();
 
   await tap(/^Blue jacket/, 'button');
   await tap('Delete item');

@@ -24,13 +24,15 @@ test('quantities start from the rules and the persons aboard, until the skipper 
   expect(quantities(listWith({ id: 'lifejackets', quantity: 6 })).lifejackets).toBe(6);
 });
 
-test('a ticked item is ready in every zone, unless it has expired or there are none', () => {
+test('a ticked item is ready in every zone, unless it has expired or there are too few', () => {
   const readyIn = (zone, more) =>
     tallyFor(zone, listWith({ id: 'lifejackets', checked: true, ...more }), TODAY).ready;
   expect(ZONES.map((zone) => readyIn(zone))).toEqual([1, 1, 1, 1]);
   expect(readyIn('basic', { expiresOn: TODAY })).toBe(1);
   expect(readyIn('basic', { expiresOn: '2027-03-09' })).toBe(0);
-  expect(readyIn('basic', { quantity: 0 })).toBe(0);
+  expect([3, 4].map((quantity) => readyIn('basic', { quantity }))).toEqual([0, 1]);
+  expect([2, 3].map((quantity) => readyIn('ocean', { id: 'handFlares', quantity }))).toEqual([0, 1]);
+  expect([0, 1].map((quantity) => readyIn('ocean', { id: 'harnesses', quantity }))).toEqual([0, 1]);
 });
 
 test('a standard item and a custom one each count once when expired', () => {

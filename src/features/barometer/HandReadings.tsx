@@ -5,9 +5,9 @@ import { writeReading } from '../../i18n/writeWeather';
 import { readingsFrom, type PressureReading } from '../../lib/barometer/reading';
 import { deleteReading } from '../../services/barometer/readings';
 import { useUnits } from '../../store/settings';
-import { Button, IconButton } from '../../ui/Button';
+import { Button } from '../../ui/Button';
 import { Heading, RowCard } from '../../ui/Card';
-import { confirmDelete } from '../../ui/confirmDelete';
+import { DeleteButton } from '../../ui/DeleteButton';
 import { Row } from '../../ui/Row';
 
 const ROWS_AT_A_TIME = 6;
@@ -18,11 +18,6 @@ export function HandReadings({ readings }: { readings: PressureReading[] }) {
   const [rows, setRows] = useState(ROWS_AT_A_TIME);
   const entered = readingsFrom('manual', readings).reverse();
   if (!entered.length) return null;
-
-  async function remove(reading: PressureReading) {
-    if (await confirmDelete(t('barometer.entry.deleteTitle'), writeReading(reading, unit)))
-      await deleteReading(reading);
-  }
   return (
     <>
       <Heading title={t('barometer.entry.list')} />
@@ -33,10 +28,12 @@ export function HandReadings({ readings }: { readings: PressureReading[] }) {
             label={writePressure(reading.hPa, unit)}
             summary={writeMoment(reading.t)}
             end={
-              <IconButton
-                icon="delete-outline"
+              <DeleteButton
+                iconOnly
                 label={t('barometer.entry.delete', { reading: writeReading(reading, unit) })}
-                onPress={() => remove(reading)}
+                question={t('barometer.entry.deleteQuestion')}
+                text={t('barometer.entry.deleteText', { reading: writeReading(reading, unit) })}
+                onDelete={() => deleteReading(reading)}
               />
             }
           />

@@ -4,10 +4,9 @@ import { writeAge, writePressure } from '../../i18n/write';
 import { writeChange } from '../../i18n/writeWeather';
 import { useSensorState } from '../../store/barometer';
 import { Chip } from '../../ui/Chip';
-import { Icon } from '../../ui/Icon';
-import { Inline, Stack } from '../../ui/Stack';
+import { Inline } from '../../ui/Stack';
+import { SummaryCard } from '../../ui/SummaryCard';
 import { Text } from '../../ui/Text';
-import { Touchable } from '../../ui/Touchable';
 import { Trend } from './Trend';
 import { usePressure } from './usePressure';
 
@@ -16,36 +15,30 @@ export function PressureSummary() {
   const access = useSensorState((sensor) => sensor.access ?? 'granted');
   const navigation = useNavigation();
   return (
-    <Touchable onPress={() => navigation.navigate('Barometer')}>
-      <Inline>
-        <Stack gap="xs" grow>
-          <Text kind="label">{t('barometer.pressure')}</Text>
-          {latest ? (
-            <>
-              <Inline wrap>
-                <Text kind="readout" ink={old ? 'quiet' : 'text'}>
-                  {writePressure(latest.hPa, unit)}
-                </Text>
-                {old && <Chip tone="caution" icon="history" label={writeAge(now - latest.t)} />}
-              </Inline>
-              <Inline wrap>
-                <Trend changeHpa={changeHpa} />
-                {changeHpa !== null && (
-                  <Text kind="hint">
-                    {t('barometer.changeIn3h', {
-                      change: writeChange(changeHpa, unit),
-                      unit: t(`common.unit.${unit}`),
-                    })}
-                  </Text>
-                )}
-              </Inline>
-            </>
-          ) : (
-            <Text ink="quiet">{t(`barometer.first.${access}`)}</Text>
-          )}
-        </Stack>
-        <Icon name="chevron-right" ink="quiet" />
-      </Inline>
-    </Touchable>
+    <SummaryCard label={t('barometer.pressure')} onPress={() => navigation.navigate('Barometer')}>
+      {latest ? (
+        <>
+          <Inline wrap>
+            <Text kind="readout" ink={old ? 'quiet' : 'text'}>
+              {writePressure(latest.hPa, unit)}
+            </Text>
+            {old && <Chip tone="caution" icon="history" label={writeAge(now - latest.t)} />}
+          </Inline>
+          <Inline wrap>
+            <Trend changeHpa={changeHpa} />
+            {changeHpa !== null && (
+              <Text kind="hint">
+                {t('barometer.changeIn3h', {
+                  change: writeChange(changeHpa, unit),
+                  unit: t(`common.unit.${unit}`),
+                })}
+              </Text>
+            )}
+          </Inline>
+        </>
+      ) : (
+        <Text ink="quiet">{t(`barometer.first.${access}`)}</Text>
+      )}
+    </SummaryCard>
   );
 }

@@ -37,13 +37,13 @@ export function ReadingSheet({ onClose }: { onClose: () => void }) {
             nameOf={(option) => t(`common.unit.${option}`)}
             {...field('unit')}
           />
+          <DateField label={t('barometer.entry.day')} {...field('day')} />
           <TextField
             label={t('barometer.entry.time')}
             inputMode="numeric"
             selectTextOnFocus
             {...field('time')}
           />
-          <DateField label={t('barometer.entry.day')} {...field('day')} />
         </>
       )}
     </FormSheet>

@@ -42,8 +42,8 @@ function momentOf(day: Day, time: string, now: number) {
 }
 
 function momentFault(moment: number, now: number) {
-  if (Number.isNaN(moment)) return t('barometer.entry.unreadableTime');
-  if (moment > now) return t('barometer.entry.future');
+  if (Number.isNaN(moment)) return t('calendar.unreadableTime');
+  if (moment > now) return t('calendar.futureTime');
   if (moment < now - HISTORY_MS) return t('barometer.entry.tooOld');
 }
 

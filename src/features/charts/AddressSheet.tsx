@@ -6,7 +6,7 @@ import type { Layer, TileAddress } from '../../lib/tiles/layers';
 import { setAddress } from '../../services/charts/library';
 import { previewAddress, type Preview } from '../../services/charts/preview';
 import { useOwnPosition } from '../../store/position';
-import { Button } from '../../ui/Button';
+import { DeleteButton } from '../../ui/DeleteButton';
 import { FormSheet } from '../../ui/form/FormSheet';
 import { optionalText, requiredText, ruleFrom } from '../../ui/form/rules';
 import { TextField } from '../../ui/form/TextField';
@@ -79,10 +79,11 @@ export function AddressSheet({ layer, typed, onClose }: Props) {
             hint={t('charts.address.creditHint')}
           />
           {typed && (
-            <Button
-              look="dangerOutlined"
-              label={t('charts.address.remove')}
-              onPress={() => setAddress(layer, undefined).then(onClose)}
+            <DeleteButton
+              label={t('charts.address.delete')}
+              question={t('charts.address.deleteQuestion')}
+              text={t('charts.address.deleteText')}
+              onDelete={() => setAddress(layer, undefined).then(onClose)}
             />
           )}
         </>

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { t } from '../../i18n';
+import { inLine } from '../../i18n/inLine';
 import { writeClock, writeDay } from '../../i18n/write';
 import { doubtAbout, type ChartArea } from '../../lib/tiles/area';
 import { resumeDownload } from '../../services/charts/download';
@@ -73,19 +74,20 @@ export function AreaCard({ area }: { area: ChartArea }) {
   const { id, name, state, fault, spans, parts } = area;
   const warnings = warningsOf(area);
   const ready = state === 'ready';
-  const zooms = t('charts.areas.zooms', { from: spans[0]?.z ?? 0, to: spans.at(-1)?.z ?? 0 });
+  const [from, to] = [spans[0]?.z ?? 0, spans.at(-1)?.z ?? 0];
+  const zooms = t('charts.areas.zooms', { count: to - from + 1, from, to });
   return (
     <Card>
       <Stack gap="xs" role="group" aria-label={name}>
         <Text kind="section">{name}</Text>
-        <Text kind="hint">{[writeLayers(parts), zooms, writeDay(area.createdAt)].join(' · ')}</Text>
+        <Text kind="hint">{inLine(writeLayers(parts), zooms, writeDay(area.createdAt))}</Text>
       </Stack>
       <Inline wrap>
         <Chip
           tone={warnings.length ? 'caution' : ready ? 'good' : 'accent'}
           label={t(`charts.areas.state.${area.waitUntil ? 'waiting' : state}`)}
         />
-        <Text>{[writeBytes(area.bytes), ...(ready ? [writeTiles(area.tileCount)] : [])].join(' · ')}</Text>
+        <Text>{inLine(writeBytes(area.bytes), ready && writeTiles(area.tileCount))}</Text>
       </Inline>
       {!ready && <Progress area={area} />}
       {warnings.map((text) => (

@@ -39,7 +39,7 @@ export function LayersButton() {
           <RowCard>{LAYERS.map((layer) => <LayerSwitch key={layer} layer={layer} />).reverse()}</RowCard>
           <RowCard>
             <Row icon="link" label={t('charts.sources.title')} onPress={leaveFor('ChartSources')} />
-            <Row icon="folder-open" label={t('charts.areas.title')} onPress={leaveFor('ChartAreas')} />
+            <Row icon="download" label={t('charts.areas.title')} onPress={leaveFor('ChartAreas')} />
           </RowCard>
         </Sheet>
       )}

@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { memo, useMemo } from 'react';
 import { useLivePosition } from '../../hooks/useLivePosition';
 import { t } from '../../i18n';
 import type { Fix } from '../../lib/fix/fix';
@@ -9,7 +9,7 @@ import { useOwnPosition } from '../../store/position';
 import { useRecorder } from '../../store/tracks';
 import { Chip } from '../../ui/Chip';
 import { useRecordingLines, useSavedTrack } from '../tracks/useTrackLines';
-import { writeTrackMiles } from '../tracks/words';
+import { recordingFlag } from '../tracks/words';
 import { BOAT_ZOOM, showSubject, useChartView } from './chartView';
 import { SeaChart } from './SeaChart';
 import { useAreaOutlines } from './useAreaOutlines';
@@ -37,7 +37,8 @@ function useSubject() {
   }, [area, saved, showings]);
 }
 
-function DrawnChart({ live }: { live: boolean }) {
+/** Apart, so that the clock's ticks do not draw it again. */
+const DrawnChart = memo(function DrawnChart({ live }: { live: boolean }) {
   const latestUsable = useOwnPosition((position) => position.latestUsable);
   const track = useRecorder(({ recording }) => recording?.track);
   const subject = useSubject();
@@ -61,20 +62,12 @@ function DrawnChart({ live }: { live: boolean }) {
   return (
     <SeaChart scene={scene} framing={subject?.framing ?? following} onRegionChange={remember}>
       {subject && <Chip icon="close" label={subject.name} onPress={() => showSubject(null)} />}
-      {track && (
-        <Chip
-          tone="good"
-          icon="fiber-manual-record"
-          label={t('tracks.recordingSoFar', { miles: writeTrackMiles(track) })}
-        />
-      )}
+      {track && <Chip icon="fiber-manual-record" {...recordingFlag(track, live)} />}
     </SeaChart>
   );
-}
+});
 
 /** The Chart tab's chart. It follows the boat until the skipper moves it, or asks to see a track or an area. */
 export function OwnChart() {
-  const live = useLivePosition().fix !== null;
-  // Keeps the clock's ticks from the chart. Not `memo`, under which React 19.2 leaves `useRecords` its first arguments.
-  return useMemo(() => <DrawnChart live={live} />, [live]);
+  return <DrawnChart live={useLivePosition().fix !== null} />;
 }

@@ -13,7 +13,7 @@ const ICONS = {
   Anchorages: 'history',
   Tracks: 'route',
   ChartAreas: 'download',
-  ChartSources: 'layers',
+  ChartSources: 'link',
   BoatProfile: 'sailing',
   Settings: 'settings',
 } satisfies Record<string, IconName>;

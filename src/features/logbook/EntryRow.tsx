@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { t } from '../../i18n';
+import { inLine } from '../../i18n/inLine';
 import { writePressure } from '../../i18n/write';
 import { writePosition } from '../../lib/geo/notation';
 import { positionOf, type LogEntry } from '../../lib/logbook/entry';
@@ -13,7 +14,7 @@ import { Icon } from '../../ui/Icon';
 import { Inline } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { Touchable } from '../../ui/Touchable';
-import { inLine, writeMotion, writeWeakness } from './wording';
+import { writeMotion, writeWeakness } from './words';
 
 /** The whole of a long note is one tap away. */
 const NOTE_LINES = 8;

@@ -4,8 +4,7 @@ import type { LogEntry } from '../../lib/logbook/entry';
 import { localClockOf, localDayOf, zoneOf } from '../../lib/logbook/stamp';
 import { deleteEntry, writeEntry } from '../../services/db/logbook';
 import { useUnits } from '../../store/settings';
-import { Button } from '../../ui/Button';
-import { confirmDelete } from '../../ui/confirmDelete';
+import { DeleteButton } from '../../ui/DeleteButton';
 import { DateField } from '../../ui/form/DateField';
 import { FormSheet } from '../../ui/form/FormSheet';
 import { NumberField } from '../../ui/form/NumberField';
@@ -17,15 +16,7 @@ type Props = { entry: LogEntry; isNew: boolean; onClose: () => void };
 
 export function EntrySheet({ entry, isNew, onClose }: Props) {
   const { pressure } = useUnits();
-  async function askThenDelete() {
-    const text = t('logbook.entry.deleteText', {
-      day: writeDate(localDayOf(entry)),
-      time: localClockOf(entry),
-    });
-    if (!(await confirmDelete(t('logbook.entry.deleteQuestion'), text))) return;
-    await deleteEntry(entry.id);
-    onClose();
-  }
+  const when = { day: writeDate(localDayOf(entry)), time: localClockOf(entry) };
   return (
     <FormSheet
       title={t(isNew ? 'logbook.entry.new' : 'logbook.entry.edit')}
@@ -41,7 +32,8 @@ export function EntrySheet({ entry, isNew, onClose }: Props) {
           <Inline align="flex-start">
             <TextField
               grow
-              autoCorrect={false}
+              inputMode="numeric"
+              selectTextOnFocus
               label={t('logbook.entry.time', { zone: zoneOf(entry) })}
               {...field('clock')}
             />
@@ -64,11 +56,11 @@ export function EntrySheet({ entry, isNew, onClose }: Props) {
             <NumberField grow label={t('logbook.entry.sog')} {...field('sogKn')} />
           </Inline>
           {!isNew && (
-            <Button
-              look="dangerOutlined"
-              icon="delete-outline"
+            <DeleteButton
               label={t('logbook.entry.delete')}
-              onPress={askThenDelete}
+              question={t('logbook.entry.deleteQuestion')}
+              text={t('logbook.entry.deleteText', when)}
+              onDelete={() => deleteEntry(entry.id).then(onClose)}
             />
           )}
         </>

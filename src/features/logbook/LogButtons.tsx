@@ -1,6 +1,7 @@
 import { useRef } from 'react';
 import { useLivePosition } from '../../hooks/useLivePosition';
 import { t } from '../../i18n';
+import { inLine } from '../../i18n/inLine';
 import { writePosition } from '../../lib/geo/notation';
 import { freshFix, type LogEntry } from '../../lib/logbook/entry';
 import { localClockOf } from '../../lib/logbook/stamp';
@@ -12,7 +13,7 @@ import { Button } from '../../ui/Button';
 import { Inline } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { toast } from '../../ui/toast';
-import { inLine, writeWeakness } from './wording';
+import { writeWeakness } from './words';
 
 /** A save is over long before the second half of a double tap lands. */
 const DOUBLE_TAP_MS = SECOND_MS;

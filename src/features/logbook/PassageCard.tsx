@@ -1,4 +1,5 @@
 import { t } from '../../i18n';
+import { inLine } from '../../i18n/inLine';
 import { crewList, type Passage } from '../../lib/logbook/passage';
 import { closePassage, reopenPassage } from '../../services/logbook/passages';
 import { shareLog } from '../../services/logbook/shareLog';
@@ -7,15 +8,26 @@ import { Card } from '../../ui/Card';
 import { confirm } from '../../ui/confirm';
 import { Inline, Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
-import { inLine, writeDates, writeRoute } from './wording';
+import { writeDates, writeRoute } from './words';
 
-async function askThenClose(passage: Passage) {
-  const sure = await confirm({
-    title: t('logbook.passage.closeQuestion'),
-    text: t('logbook.passage.closeText'),
-    yes: t('logbook.passage.close'),
-  });
-  if (sure) await closePassage(passage);
+/** Reopening asks too, since it forgets the day on which the passage ended. */
+function StatusButton({ passage }: { passage: Passage }) {
+  const [step, take] =
+    passage.status === 'open' ? (['close', closePassage] as const) : (['reopen', reopenPassage] as const);
+  const label = t(`logbook.passage.${step}`);
+  const question = {
+    title: t(`logbook.passage.${step}Question`),
+    text: t(`logbook.passage.${step}Text`),
+    yes: label,
+  };
+  return (
+    <Button
+      grow
+      look="outlined"
+      label={label}
+      onPress={async () => (await confirm(question)) && take(passage)}
+    />
+  );
 }
 
 function Particulars({ passage }: { passage: Passage }) {
@@ -38,22 +50,7 @@ export function PassageCard({ passage }: { passage: Passage | null }) {
       {passage ? <Particulars passage={passage} /> : <Text>{t('logbook.loose.text')}</Text>}
       <Inline wrap>
         <Button grow look="outlined" label={t('logbook.passage.export')} onPress={() => shareLog(passage)} />
-        {passage?.status === 'open' && (
-          <Button
-            grow
-            look="outlined"
-            label={t('logbook.passage.close')}
-            onPress={() => askThenClose(passage)}
-          />
-        )}
-        {passage?.status === 'closed' && (
-          <Button
-            grow
-            look="outlined"
-            label={t('logbook.passage.reopen')}
-            onPress={() => reopenPassage(passage)}
-          />
-        )}
+        {passage && <StatusButton passage={passage} />}
       </Inline>
     </Card>
   );

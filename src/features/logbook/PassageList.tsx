@@ -2,12 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import { FlatList } from 'react-native';
 import { useRecords } from '../../hooks/useRecords';
 import { t } from '../../i18n';
+import { inLine } from '../../i18n/inLine';
 import { readLogbook } from '../../services/db/logbook';
+import { SPACE } from '../../theme/sizes';
 import { RowCard } from '../../ui/Card';
 import { NothingYet } from '../../ui/NothingYet';
 import { pageColumn } from '../../ui/Page';
 import { Row } from '../../ui/Row';
-import { inLine, writeDates, writeRoute } from './wording';
+import { writeDates, writeRoute } from './words';
 
 export function PassageList() {
   const navigation = useNavigation();
@@ -28,7 +30,7 @@ export function PassageList() {
   return (
     <FlatList
       data={passages}
-      contentContainerStyle={pageColumn}
+      contentContainerStyle={[pageColumn, { gap: SPACE.sm }]}
       ListHeaderComponent={looseEntryCount ? looseEntries : null}
       ListEmptyComponent={
         <NothingYet icon="menu-book" title={t('logbook.empty.title')} text={t('logbook.empty.text')} />

@@ -3,20 +3,20 @@ import { t } from '../../i18n';
 import type { Passage } from '../../lib/logbook/passage';
 import { deletePassage } from '../../services/db/logbook';
 import { IconButton } from '../../ui/Button';
-import { confirmDelete } from '../../ui/confirmDelete';
-import { writeRoute } from './wording';
+import { DeleteButton } from '../../ui/DeleteButton';
+import { writeRoute } from './words';
 
 export function PassageTools({ passage }: { passage: Passage }) {
   const navigation = useNavigation();
-  async function askThenDelete() {
-    const text = t('logbook.passage.deleteText', { route: writeRoute(passage) });
-    if (!(await confirmDelete(t('logbook.passage.deleteQuestion'), text))) return;
-    await deletePassage(passage.id);
-    navigation.goBack();
-  }
   return (
     <>
-      <IconButton icon="delete-outline" label={t('logbook.passage.delete')} onPress={askThenDelete} />
+      <DeleteButton
+        iconOnly
+        label={t('logbook.passage.delete')}
+        question={t('logbook.passage.deleteQuestion')}
+        text={t('logbook.passage.deleteText', { route: writeRoute(passage) })}
+        onDelete={() => deletePassage(passage.id).then(navigation.goBack)}
+      />
       <IconButton
         icon="edit"
         label={t('logbook.passage.edit')}

@@ -1,5 +1,5 @@
 import * as z from 'zod/mini';
-import { t } from '../../i18n';
+import { t, type Phrase } from '../../i18n';
 import { SEA_LEVEL_HPA } from '../../lib/barometer/reading';
 import { readClock } from '../../lib/calendar/readClock';
 import { writePosition } from '../../lib/geo/notation';
@@ -32,7 +32,7 @@ export function typedEntry(entry: LogEntry) {
 
 const clockRule = z.pipe(
   z.pipe(z.string(), z.transform(readClock)),
-  z.object({ hours: z.number(), minutes: z.number() }, { error: () => t('logbook.entry.fault.time') }),
+  z.object({ hours: z.number(), minutes: z.number() }, { error: () => t('calendar.unreadableTime') }),
 );
 
 const angleRule = (axis: keyof LatLon) =>
@@ -62,20 +62,16 @@ export function entryRules(entry: LogEntry, unit: PressureUnit) {
   return z.pipe(
     fields,
     z.transform(({ note, day, clock, lat: latText, lon: lonText, ...readings }, { issues }): LogEntry => {
-      const refuse = (field: string, fault: 'future' | 'halfPosition' | 'blank') =>
-        issues.push({
-          code: 'custom',
-          input: null,
-          path: [field],
-          message: t(`logbook.entry.fault.${fault}`),
-        });
+      const refuse = (field: string, fault: Phrase) =>
+        issues.push({ code: 'custom', input: null, path: [field], message: t(fault) });
       const stamp = restamp(entry, day, clock);
       const lat = latText === shown.lat ? entry.lat : readAngle(latText, 'lat');
       const lon = lonText === shown.lon ? entry.lon : readAngle(lonText, 'lon');
 
-      if (stamp.t !== entry.t && stamp.t > Date.now()) refuse('clock', 'future');
-      if ((lat === null) !== (lon === null)) refuse(lat === null ? 'lat' : 'lon', 'halfPosition');
-      else if (lat === null && !note && entry.kind !== 'mob') refuse('note', 'blank');
+      if (stamp.t !== entry.t && stamp.t > Date.now()) refuse('clock', 'calendar.futureTime');
+      if ((lat === null) !== (lon === null))
+        refuse(lat === null ? 'lat' : 'lon', 'logbook.entry.fault.halfPosition');
+      else if (lat === null && !note && entry.kind !== 'mob') refuse('note', 'logbook.entry.fault.blank');
 
       const accuracyM = lat === entry.lat && lon === entry.lon ? entry.accuracyM : null;
       return { ...entry, ...readings, ...stamp, lat, lon, accuracyM, note: note || null };

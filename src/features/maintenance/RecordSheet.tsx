@@ -7,9 +7,8 @@ import type { Receipt } from '../../lib/maintenance/receipt';
 import type { EngineMeter, MaintenanceTask, ServiceRecord, Work } from '../../lib/maintenance/task';
 import { deleteServiceRecord, saveServiceRecord } from '../../services/maintenance/records';
 import { newId } from '../../services/newId';
-import { Button } from '../../ui/Button';
 import { confirm } from '../../ui/confirm';
-import { confirmDelete } from '../../ui/confirmDelete';
+import { DeleteButton } from '../../ui/DeleteButton';
 import { DateField, requiredDay } from '../../ui/form/DateField';
 import { FormSheet } from '../../ui/form/FormSheet';
 import { NumberField } from '../../ui/form/NumberField';
@@ -69,12 +68,6 @@ export function RecordSheet({ task, meter, record, onClose }: Props) {
     const saved = { ...typed, notes: typed.notes || null, id: record?.id ?? newId(), taskId: task.id };
     await saveServiceRecord(saved, record?.attachments ?? []);
   }
-  async function remove(doomed: ServiceRecord) {
-    const title = t('maintenance.record.removeTitle', { day: writeDate(doomed.doneOn) });
-    if (!(await confirmDelete(title, t('maintenance.record.removeText')))) return;
-    await deleteServiceRecord(doomed);
-    onClose();
-  }
   const meterHint =
     meter && meterDay
       ? t('maintenance.record.fromMeter', { hours: writeHours(meter.hours), day: writeDate(meterDay) })
@@ -99,11 +92,11 @@ export function RecordSheet({ task, meter, record, onClose }: Props) {
           <TextField multiline label={t('maintenance.record.notes')} {...field('notes')} />
           <ReceiptsField {...field('attachments')} />
           {record && (
-            <Button
-              look="dangerOutlined"
-              icon="delete-outline"
-              label={t('maintenance.record.remove')}
-              onPress={() => remove(record)}
+            <DeleteButton
+              label={t('maintenance.record.delete')}
+              question={t('maintenance.record.deleteQuestion')}
+              text={t('maintenance.record.deleteText', { day: writeDate(record.doneOn) })}
+              onDelete={() => deleteServiceRecord(record).then(onClose)}
             />
           )}
         </>

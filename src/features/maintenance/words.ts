@@ -1,5 +1,6 @@
 import round from 'lodash/round';
 import { t } from '../../i18n';
+import { inLine } from '../../i18n/inLine';
 import { writeDate } from '../../i18n/writeDate';
 import type { Day } from '../../lib/calendar/day';
 import { isDue, type MaintenanceTask, type Outlook } from '../../lib/maintenance/task';
@@ -23,7 +24,7 @@ export const writeDueAt = ({ dueOn, dueHours }: Outlook) =>
   either(dueOn && writeDate(dueOn), dueHours === null ? null : writeHours(dueHours));
 
 export const writeDoneAt = (day: Day | null, hours: number | null) =>
-  [day && writeDate(day), hours !== null && writeHours(hours)].filter(Boolean).join(' · ');
+  inLine(day && writeDate(day), hours !== null && writeHours(hours));
 
 export function flagOf(outlook: Outlook): Flag | undefined {
   const { standing } = outlook;

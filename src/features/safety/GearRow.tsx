@@ -1,8 +1,9 @@
 import { StyleSheet } from 'react-native';
 import { t } from '../../i18n';
+import { inLine } from '../../i18n/inLine';
 import { writeDate } from '../../i18n/writeDate';
 import type { Day } from '../../lib/calendar/day';
-import { expiryOf, type SafetyItem } from '../../lib/safety/checklist';
+import { expiryOf, type ListedItem } from '../../lib/safety/checklist';
 import type { Zone } from '../../lib/safety/standardGear';
 import { writeSafetyItem } from '../../services/db/safety';
 import { SPACE } from '../../theme/sizes';
@@ -13,25 +14,29 @@ import { gearNote } from './gearNote';
 
 const TONES = { expired: 'danger', soon: 'caution', inDate: 'good' } as const;
 
-function flagFor(item: SafetyItem, today: Day): Flag | undefined {
+function flagFor(item: ListedItem, today: Day): Flag | undefined {
+  const { checked, quantity, least, expiresOn } = item;
   const expiry = expiryOf(item, today);
-  if (!item.expiresOn || expiry === 'undated') return;
-  return { tone: TONES[expiry], label: t(`safety.expiry.${expiry}`, { day: writeDate(item.expiresOn) }) };
+  const pressing = expiry === 'expired' || expiry === 'soon';
+  if (!pressing && checked && quantity < least)
+    return { tone: 'caution', label: t('safety.tooFew', { least }) };
+  if (!expiresOn || expiry === 'undated') return;
+  return { tone: TONES[expiry], label: t(`safety.expiry.${expiry}`, { day: writeDate(expiresOn) }) };
 }
 
-type Props = { item: SafetyItem; zone: Zone; today: Day; onOpen: (item: SafetyItem) => void };
+type Props = { item: ListedItem; zone: Zone; today: Day; onOpen: (item: ListedItem) => void };
 
 export function GearRow({ item, zone, today, onOpen }: Props) {
   const { label, checked, quantity, required, custom } = item;
-  const facts = [
+  const summary = inLine(
     t('safety.times', { quantity }),
     !required && !custom && t('safety.optional'),
     gearNote(item, zone),
-  ];
+  );
   return (
     <StatusRow
       label={label}
-      summary={facts.filter(Boolean).join(' · ')}
+      summary={summary}
       flag={flagFor(item, today)}
       onPress={() => onOpen(item)}
       start={

@@ -4,10 +4,9 @@ import type { SafetyItem } from '../../lib/safety/checklist';
 import { GEAR_CATEGORIES, ZONES, type Zone } from '../../lib/safety/standardGear';
 import { deleteSafetyItem, writeSafetyItem } from '../../services/db/safety';
 import { newId } from '../../services/newId';
-import { Button } from '../../ui/Button';
 import { RowCard } from '../../ui/Card';
 import { Choice } from '../../ui/Choice';
-import { confirmDelete } from '../../ui/confirmDelete';
+import { DeleteButton } from '../../ui/DeleteButton';
 import { DateField, optionalDay } from '../../ui/form/DateField';
 import { FormSheet } from '../../ui/form/FormSheet';
 import { NumberField } from '../../ui/form/NumberField';
@@ -42,11 +41,6 @@ type Props = { item: SafetyItem; zone: Zone; onClose: () => void };
 
 export function GearSheet({ item, zone, onClose }: Props) {
   const { id, label, custom } = item;
-  async function remove() {
-    if (!(await confirmDelete(t('safety.remove.title', { label }), t('safety.remove.text')))) return;
-    await deleteSafetyItem(id);
-    onClose();
-  }
   return (
     <FormSheet
       title={custom ? t('safety.own') : label}
@@ -87,11 +81,11 @@ export function GearSheet({ item, zone, onClose }: Props) {
                 {...field('zone')}
               />
               {!!label && (
-                <Button
-                  look="dangerOutlined"
-                  icon="delete-outline"
-                  label={t('safety.remove.action')}
-                  onPress={remove}
+                <DeleteButton
+                  label={t('safety.delete')}
+                  question={t('safety.deleteQuestion')}
+                  text={t('safety.deleteText', { label })}
+                  onDelete={() => deleteSafetyItem(id).then(onClose)}
                 />
               )}
             </>

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useToday } from '../../hooks/useToday';
 import { t } from '../../i18n';
-import { expiredAmong, tallyFor, zonesUpTo, type SafetyItem } from '../../lib/safety/checklist';
+import { expiredAmong, tallyFor, zonesUpTo, type ListedItem } from '../../lib/safety/checklist';
 import { ZONES, type Zone } from '../../lib/safety/standardGear';
 import { changeSettings } from '../../services/settings';
 import { Card } from '../../ui/Card';
@@ -13,7 +13,7 @@ import { Inline, Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { GearRow } from './GearRow';
 
-type Props = { items: SafetyItem[]; zone: Zone; onOpen: (item: SafetyItem) => void };
+type Props = { items: ListedItem[]; zone: Zone; onOpen: (item: ListedItem) => void };
 
 export function ZoneChecklist({ items, zone, onOpen }: Props) {
   const navigation = useNavigation();

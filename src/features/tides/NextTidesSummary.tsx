@@ -2,15 +2,15 @@ import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { useNow } from '../../hooks/useNow';
 import { t } from '../../i18n';
+import { inLine } from '../../i18n/inLine';
 import { writeSpan } from '../../i18n/write';
 import type { Port } from '../../lib/tides/port';
 import { isTideless, stretchOf } from '../../lib/tides/turns';
 import { DAY_MS, MINUTE_MS } from '../../lib/units/time';
 import { useUnits } from '../../store/settings';
-import { Icon } from '../../ui/Icon';
 import { Inline, Stack } from '../../ui/Stack';
+import { SummaryCard } from '../../ui/SummaryCard';
 import { Text } from '../../ui/Text';
-import { Touchable } from '../../ui/Touchable';
 import { useFavouritePortId, usePort, useShownZone } from './usePorts';
 import { writeHeight, writeTime, writeZone } from './words';
 
@@ -23,14 +23,14 @@ function NextTurns({ port }: { port: Port }) {
   const next = turns.filter((turn) => turn.t >= now).slice(0, 2);
   return (
     <>
-      <Text kind="hint">{t('tides.home.at', { port: port.name, zone: writeZone(zone) })}</Text>
+      <Text kind="strong">{inLine(port.name, writeZone(zone))}</Text>
       {!next.length && (
         <Text ink="quiet">{t(isTideless(port) ? 'tides.tideless' : 'tides.home.noTurn')}</Text>
       )}
       <Inline align="flex-start">
         {next.map((turn) => (
           <Stack key={turn.t} gap="xs" grow>
-            <Text kind="label">{t(`tides.spoken.${turn.kind}`)}</Text>
+            <Text kind="hint">{t(`tides.spoken.${turn.kind}`)}</Text>
             <Text kind="readout">{writeTime(zone, turn.t)}</Text>
             <Text kind="strong">{writeHeight(turn.heightM, unit)}</Text>
             <Text kind="hint">
@@ -48,14 +48,8 @@ export function NextTidesSummary() {
   const { found: port, failure } = usePort(useFavouritePortId());
   const absence = failure ? 'tides.cannotLoad' : port === null ? 'tides.home.none' : 'tides.loading';
   return (
-    <Touchable onPress={() => navigation.navigate('Tides')}>
-      <Stack gap="sm">
-        <Inline style={{ justifyContent: 'space-between' }}>
-          <Text kind="label">{t('tides.home.title')}</Text>
-          <Icon name="chevron-right" ink="quiet" />
-        </Inline>
-        {port ? <NextTurns port={port} /> : <Text ink="quiet">{t(absence)}</Text>}
-      </Stack>
-    </Touchable>
+    <SummaryCard label={t('tides.home.title')} onPress={() => navigation.navigate('Tides')}>
+      {port ? <NextTurns port={port} /> : <Text ink="quiet">{t(absence)}</Text>}
+    </SummaryCard>
   );
 }

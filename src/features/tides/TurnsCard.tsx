@@ -2,6 +2,7 @@ import compact from 'lodash/compact';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { t } from '../../i18n';
+import { inLine } from '../../i18n/inLine';
 import { writeDate } from '../../i18n/writeDate';
 import type { Day } from '../../lib/calendar/day';
 import type { Port } from '../../lib/tides/port';
@@ -71,7 +72,7 @@ function TurnLine({ row, day, zone, columns, withOffset }: LineProps) {
   return (
     <Stack accessible role="group" aria-label={spoken.join(', ')} gap="xs" style={styles.line}>
       <Cells kind="strong" cells={cells.slice(0, columns)} />
-      {notes.length > 0 && <Text kind="hint">{notes.join(' · ')}</Text>}
+      {notes.length > 0 && <Text kind="hint">{inLine(...notes)}</Text>}
     </Stack>
   );
 }

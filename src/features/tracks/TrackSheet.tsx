@@ -1,31 +1,21 @@
 import { useState } from 'react';
 import * as z from 'zod/mini';
 import { t } from '../../i18n';
+import { inLine } from '../../i18n/inLine';
 import type { Track } from '../../lib/tracks/track';
 import { renameTrack } from '../../services/db/tracks';
 import { deleteTrack, shareTrack } from '../../services/tracks/saved';
 import { Button } from '../../ui/Button';
-import { confirm } from '../../ui/confirm';
+import { DeleteButton } from '../../ui/DeleteButton';
 import { FormSheet } from '../../ui/form/FormSheet';
 import { requiredText } from '../../ui/form/rules';
 import { TextField } from '../../ui/form/TextField';
 import { Sheet } from '../../ui/Sheet';
-import { Inline } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { useShowOnChart } from '../charts/chartView';
 import { writeTrackMiles, writeTrackTimes } from './words';
 
 const nameSchema = z.object({ name: requiredText() });
-
-async function askToDelete({ id, name }: Track) {
-  const agreed = await confirm({
-    title: t('tracks.deleting.title'),
-    text: t('tracks.deleting.text', { name }),
-    yes: t('common.delete'),
-    destructive: true,
-  });
-  if (agreed) await deleteTrack(id);
-}
 
 export function TrackSheet({ track, onClose }: { track: Track; onClose: () => void }) {
   const showOnChart = useShowOnChart();
@@ -54,7 +44,7 @@ export function TrackSheet({ track, onClose }: { track: Track; onClose: () => vo
     </FormSheet>
   ) : (
     <Sheet title={name} onClose={onClose}>
-      <Text ink="quiet">{`${writeTrackMiles(track)} · ${writeTrackTimes(track)}`}</Text>
+      <Text ink="quiet">{inLine(writeTrackMiles(track), writeTrackTimes(track))}</Text>
       <Button icon="map" label={t('charts.show')} onPress={show} />
       <Button
         look="outlined"
@@ -62,10 +52,13 @@ export function TrackSheet({ track, onClose }: { track: Track; onClose: () => vo
         label={t(sharing ? 'tracks.sharing' : 'tracks.share')}
         onPress={share}
       />
-      <Inline>
-        <Button grow look="outlined" label={t('tracks.rename')} onPress={() => setRenaming(true)} />
-        <Button grow look="dangerOutlined" label={t('common.delete')} onPress={() => askToDelete(track)} />
-      </Inline>
+      <Button look="outlined" icon="edit" label={t('tracks.rename')} onPress={() => setRenaming(true)} />
+      <DeleteButton
+        label={t('tracks.delete')}
+        question={t('tracks.deleteQuestion')}
+        text={t('tracks.deleteText', { name })}
+        onDelete={() => deleteTrack(id)}
+      />
     </Sheet>
   );
 }

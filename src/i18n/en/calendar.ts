@@ -13,6 +13,8 @@ export const calendar = {
   which: 'Which date do you mean?',
   unreadable: 'Type a date from {{first}} to {{last}}, such as 25 Jun 2028, or use the calendar.',
   future: 'That is in the future.',
+  unreadableTime: 'Type a time, such as 14:30 or 1430.',
+  futureTime: 'That time is still to come.',
   // date-fns patterns.
   pattern: { short: 'd MMM yyyy', full: 'EEEE d MMMM yyyy', month: 'MMM yyyy', weekday: 'EEEEEE' },
 };

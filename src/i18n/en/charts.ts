@@ -39,7 +39,9 @@ export const charts = {
     asking: 'Asking the server…',
     empty:
       'The server answered, but has no tiles where the chart is looking. Check the address, or save it if it covers other waters.',
-    remove: 'Remove this address',
+    delete: 'Delete address',
+    deleteQuestion: 'Delete this address?',
+    deleteText: 'The areas downloaded from it are kept.',
     fault: {
       notWeb: 'Start with https:// and the server’s name.',
       spaces: 'An address cannot have spaces in it.',
@@ -82,7 +84,7 @@ export const charts = {
       text: 'Before you sail, download the waters ahead or import a chart file.',
     },
     total: '{{size}} in all',
-    zooms: 'zoom {{from}} to {{to}}',
+    zooms: { one: 'zoom {{from}}', other: 'zoom {{from}} to {{to}}' },
     progress: '{{done}} of {{tiles}}',
     state: {
       downloading: 'Downloading',
@@ -100,7 +102,7 @@ export const charts = {
       title: 'Delete this area?',
       text: '“{{name}}” will no longer show offline.',
       yes: 'Delete',
-      no: 'Keep it',
+      no: 'Cancel',
     },
     cancel: {
       title: 'Cancel this area?',

@@ -35,10 +35,12 @@ export const logbook = {
     closeQuestion: 'Close this passage?',
     closeText: 'Its entries are kept, and you can reopen it.',
     reopen: 'Reopen',
+    reopenQuestion: 'Reopen this passage?',
+    reopenText: 'It will run on until the day you close it again. To correct an entry, just tap it.',
     delete: 'Delete passage',
     deleteQuestion: 'Delete this passage?',
     deleteText: '{{route}} and all its entries will be gone for good.',
-    gone: { title: 'This passage was deleted', text: 'Go back to the logbook to open another.' },
+    gone: { title: 'This passage was deleted', text: 'Go back to open another.' },
   },
   day: {
     missed: 'No entry',
@@ -65,8 +67,6 @@ export const logbook = {
     sog: 'SOG (kn)',
     pressure: 'Pressure',
     fault: {
-      time: 'Type a time, such as 14:05.',
-      future: 'That time is still to come.',
       lat: 'Type a latitude up to 90°, such as 48 21.52 N or 48.3587.',
       lon: 'Type a longitude up to 180°, such as 4 29.70 W or -4.495.',
       halfPosition: 'Give both latitude and longitude, or neither.',

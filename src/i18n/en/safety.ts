@@ -20,6 +20,7 @@ export const safety = {
   optional: 'Optional',
   own: 'Your own item',
   expiry: { expired: 'Expired {{day}}', soon: 'Expires soon: {{day}}', inDate: 'Expires {{day}}' },
+  tooFew: 'Too few: {{least}} needed',
   add: 'Add item',
   form: {
     label: 'Name',
@@ -32,7 +33,9 @@ export const safety = {
     checked: 'Aboard',
   },
   category: { pyro: 'Flares', lifejacket: 'Lifejacket', liferaft: 'Liferaft', other: 'Other' },
-  remove: { action: 'Delete item', title: 'Delete “{{label}}”?', text: 'This cannot be undone.' },
+  delete: 'Delete item',
+  deleteQuestion: 'Delete this item?',
+  deleteText: '“{{label}}” will be gone for good.',
   raftGrade: {
     offshore: 'ISO 9650, wheel-marked, or class II or V from before 2008',
     ocean: 'ISO 9650 type I, class II, or approved under Division 311',

@@ -58,7 +58,6 @@ export const tides = {
     'These are predictions, not official tables. Wind and pressure can move the water by half a metre or more.',
   home: {
     title: 'Next tides',
-    at: '{{port}} · {{zone}}',
     within: 'in {{span}}',
     none: 'Choose a port and star it to see its next high and low water here.',
     noTurn: 'No high or low water in the next two days.',

@@ -3,7 +3,8 @@ export const tracks = {
   usualName: 'Track of {{moment}}',
   record: 'Record track',
   stop: 'Stop track',
-  recordingSoFar: 'Recording · {{miles}}',
+  recording: 'Recording',
+  waiting: 'Waiting for GPS',
   stopping: { title: 'Stop recording this track?', yes: 'Stop and save', no: 'Keep recording' },
   saved: 'Track saved: {{miles}}',
   needsLocation: 'A track needs the phone’s precise location.',
@@ -17,5 +18,7 @@ export const tracks = {
   rename: 'Rename',
   share: 'Share as GPX',
   sharing: 'Writing the GPX file…',
-  deleting: { title: 'Delete this track?', text: '“{{name}}” will be gone for good.' },
+  delete: 'Delete track',
+  deleteQuestion: 'Delete this track?',
+  deleteText: '“{{name}}” will be gone for good.',
 };

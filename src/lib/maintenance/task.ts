@@ -1,6 +1,7 @@
+import isEqual from 'lodash/isEqual';
 import round from 'lodash/round';
 import sortBy from 'lodash/sortBy';
-import { dayAfter, type Day } from '../calendar/day';
+import { dayAfter, dayOf, noonOf, type Day } from '../calendar/day';
 import type { Receipt } from './receipt';
 
 export const TASK_CATEGORIES = ['engine', 'rigging', 'hull', 'electrical', 'safety'] as const;
@@ -28,6 +29,20 @@ export type ServiceRecord = Work & {
 };
 
 export type EngineMeter = { hours: number; updatedAt: number };
+
+const readingIn = ({ doneOn, engineHours }: Work): EngineMeter | null =>
+  engineHours === null ? null : { hours: engineHours, updatedAt: noonOf(doneOn).getTime() };
+
+/**
+ * A record's hours are a reading of the meter too, unless the meter has been read since. If the meter came from the
+ * record as it was `before`, a correction to one corrects the other.
+ */
+export function meterAfter(meter: EngineMeter | null, work: Work, before: Work | null) {
+  const reading = readingIn(work);
+  if (!meter || !reading) return reading ?? meter;
+  const later = reading.hours > meter.hours && work.doneOn >= dayOf(meter.updatedAt);
+  return later || (before && isEqual(meter, readingIn(before))) ? reading : meter;
+}
 
 /**
  * Worked out afresh from all the records, so that their order of entry does not matter and a wrong one can be undone.

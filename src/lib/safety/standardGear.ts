@@ -9,6 +9,8 @@ type Listed<Id> = {
   zone: Zone;
   category?: GearCategory;
   count?: number | 'perPerson';
+  /** Where fewer than `count` may do. */
+  least?: number;
   optional?: boolean;
 };
 
@@ -42,7 +44,7 @@ export const STANDARD_GEAR = listed(
   { id: 'lightList', zone: 'offshore' },
   { id: 'logbook', zone: 'offshore' },
   { id: 'forecasts', zone: 'offshore' },
-  { id: 'harnesses', zone: 'offshore', count: 'perPerson' },
+  { id: 'harnesses', zone: 'offshore', count: 'perPerson', least: 1 },
   { id: 'firstAid', zone: 'offshore' },
   { id: 'searchlight', zone: 'offshore' },
   { id: 'rockets', zone: 'offshore', category: 'pyro', optional: true },

@@ -25,7 +25,7 @@ function spellingsOf(name: string) {
   return [plain, ...others.filter((spelling) => spelling !== plain)];
 }
 
-export type Findable = { port: PortListing; name: string; words: string; joined: string };
+type Findable = { port: PortListing; name: string; words: string; joined: string };
 
 /** Alphabetical. `areaOf` gives every word for a port's country and state. */
 export function indexPorts(ports: PortListing[], areaOf: (port: PortListing) => string): Findable[] {

@@ -1,4 +1,4 @@
-export type NumberReading =
+type NumberReading =
   | { kind: 'empty' }
   | { kind: 'number'; value: number }
   | { kind: 'unreadable' }

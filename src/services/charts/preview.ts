@@ -1,3 +1,4 @@
+import clamp from 'lodash/clamp';
 import uniq from 'lodash/uniq';
 import type { LatLon } from '../../lib/geo/sphere';
 import { DEEPEST_ZOOM } from '../../lib/tiles/address';
@@ -21,7 +22,7 @@ export async function previewAddress(
   view: (LatLon & { zoom: number }) | null,
 ): Promise<Preview> {
   const { zoom, ...place } = view ?? BISCAY;
-  for (const z of uniq([Math.min(Math.max(0, Math.round(zoom)), DEEPEST_ZOOM), ...OTHER_ZOOMS])) {
+  for (const z of uniq([clamp(Math.round(zoom), 0, DEEPEST_ZOOM), ...OTHER_ZOOMS])) {
     const tile = tileAt(place, z);
     const outcome = await fetchTile(url, tile);
     if (outcome?.fault) return { tiles: [], fault: outcome.fault };

@@ -1,7 +1,7 @@
-import { dayOf, noonOf } from '../../lib/calendar/day';
 import type { Receipt } from '../../lib/maintenance/receipt';
 import {
   lastDone,
+  meterAfter,
   type EngineMeter,
   type MaintenanceTask,
   type ServiceRecord,
@@ -53,13 +53,14 @@ export const writeTask = (terms: TaskTerms) =>
 
 export const writeServiceRecord = (record: ServiceRecord) =>
   write('maintenance', async (sql) => {
+    const before = await sql.getFirstAsync<Work>(
+      'SELECT doneOn, engineHours FROM serviceRecords WHERE id = ?',
+      [record.id],
+    );
     await put(sql, 'serviceRecords', { ...record, attachments: JSON.stringify(record.attachments) });
     await refreshLastDone(sql, record.taskId);
-    // A record's hours are a reading of the meter too, unless the meter has been read since.
-    const { engineHours: hours, doneOn } = record;
-    const meter = await meterIn(sql);
-    if (hours !== null && (!meter || (hours > meter.hours && doneOn >= dayOf(meter.updatedAt))))
-      await putMeter(sql, { hours, updatedAt: noonOf(doneOn).getTime() });
+    const meter = meterAfter(await meterIn(sql), record, before);
+    if (meter) await putMeter(sql, meter);
   });
 
 export const deleteRecordRow = ({ id, taskId }: ServiceRecord) =>

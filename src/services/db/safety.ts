@@ -1,4 +1,4 @@
-import type { SafetyItem } from '../../lib/safety/checklist';
+import type { ListedItem, SafetyItem } from '../../lib/safety/checklist';
 import { put, read, write } from './connection';
 
 /** The skipper's own items, and the standard ones that have been touched. */
@@ -13,7 +13,8 @@ export async function readSafetyItems() {
   }));
 }
 
-export const writeSafetyItem = (item: SafetyItem) => write('safety', (sql) => put(sql, 'safetyItems', item));
+export const writeSafetyItem = ({ least: _, ...item }: SafetyItem & Partial<ListedItem>) =>
+  write('safety', (sql) => put(sql, 'safetyItems', item));
 
 export const deleteSafetyItem = (id: string) =>
   write('safety', (sql) => sql.runAsync('DELETE FROM safetyItems WHERE id = ?', [id]));

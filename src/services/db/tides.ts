@@ -3,7 +3,7 @@ import { read, write } from './connection';
 import { getState, putState } from './runningState';
 
 /** How far the bundled ports have been copied in. */
-export type PortsStored = { edition: string; count: number; whole: boolean };
+type PortsStored = { edition: string; count: number; whole: boolean };
 
 const PROGRESS = 'ports';
 

@@ -1,5 +1,5 @@
-import compact from 'lodash/compact';
 import { t } from '../../i18n';
+import { inLine } from '../../i18n/inLine';
 import { writeKnots, writeLength } from '../../i18n/write';
 import { writeDate } from '../../i18n/writeDate';
 import { isUsable } from '../../lib/fix/fix';
@@ -7,9 +7,6 @@ import { writeBearing } from '../../lib/geo/notation';
 import type { LogEntry } from '../../lib/logbook/entry';
 import type { Passage } from '../../lib/logbook/passage';
 import type { LengthUnit } from '../../lib/units/measures';
-
-/** The parts that are there, on one line. */
-export const inLine = (...parts: (string | false | null)[]) => compact(parts).join(' · ');
 
 export const writeRoute = (passage: Passage) =>
   t('logbook.route', { from: passage.departurePort, to: passage.destinationPort });

@@ -1,8 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { t } from '../../i18n';
+import { inLine } from '../../i18n/inLine';
 import { SOON_DAYS } from '../../lib/safety/checklist';
-import { RowCard } from '../../ui/Card';
-import { StatusRow, type Flag } from '../../ui/StatusRow';
+import { Chip } from '../../ui/Chip';
+import { Inline } from '../../ui/Stack';
+import type { Flag } from '../../ui/StatusRow';
+import { SummaryCard } from '../../ui/SummaryCard';
+import { Text } from '../../ui/Text';
 import { useOverdue } from './useOverdue';
 
 type Overdue = NonNullable<ReturnType<typeof useOverdue>>;
@@ -12,7 +16,7 @@ function summaryOf({ expired, due, soon, anyTracked }: Overdue) {
   const parts = (['gear', 'tasks', 'soon'] as const)
     .filter((part) => counts[part] > 0)
     .map((part) => t(`home.overdue.${part}`, { count: counts[part], days: SOON_DAYS }));
-  return parts.join(' · ') || t(anyTracked ? 'home.overdue.inHand' : 'home.overdue.howTo');
+  return inLine(...parts) || t(anyTracked ? 'home.overdue.inHand' : 'home.overdue.howTo');
 }
 
 function countOf({ expired, due, soon, anyTracked }: Overdue): Flag {
@@ -22,17 +26,18 @@ function countOf({ expired, due, soon, anyTracked }: Overdue): Flag {
   return { label: t('home.overdue.count', { count }), tone: count ? 'danger' : calm };
 }
 
-export function OverdueRow() {
+export function OverdueSummary() {
   const navigation = useNavigation();
   const overdue = useOverdue();
+  const count = overdue && countOf(overdue);
   return (
-    <RowCard>
-      <StatusRow
-        label={t('home.overdue.row')}
-        summary={overdue ? summaryOf(overdue) : t('common.unknown')}
-        flag={overdue && countOf(overdue)}
-        onPress={() => navigation.navigate('Overdue')}
-      />
-    </RowCard>
+    <SummaryCard
+      label={t('home.overdue.row')}
+      danger={count?.tone === 'danger'}
+      onPress={() => navigation.navigate('Overdue')}
+    >
+      <Inline>{count && <Chip {...count} />}</Inline>
+      <Text ink="quiet">{overdue ? summaryOf(overdue) : t('common.unknown')}</Text>
+    </SummaryCard>
   );
 }
