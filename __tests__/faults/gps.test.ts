@@ -226,6 +226,14 @@ describe('a locked Android has a second way in for fixes', () => {
     expect(heard()).toEqual(['foghorn']);
   });
 
+  test('without which fixes that keep GPS time ring "GPS lost" when the clock is put back', async () => {
+    await lockedWatch();
+    byTaskAlone();
+    moveClock(-3600);
+    await lieFor(65, { ageS: -3600 });
+    expect(heard()).toEqual(['warble']);
+  });
+
   test('which follows fixes that keep GPS time when the clock is put back', async () => {
     await lockedWatch();
     moveClock(-3600);
