@@ -24,6 +24,7 @@ test('the dock shows only what is live, and a restart resumes the watch with its
   expect(phone.keptAwake.has('anchor')).toBe(true);
   await nextFix({ metres: 90, accuracy: 45 });
   expect(screen.getByText('GPS weak')).toBeTruthy();
+  expect(readout('GPS ±45 m, weak')).toBeTruthy();
   await wait(20);
   expect(readout('Distance – of 39.4 m')).toBeTruthy();
   await wait(40);

@@ -5,7 +5,7 @@ import type { Alarm, AlarmKind } from '../../lib/alarms/board';
 import { answerAlarm } from '../../services/alarms/alarms';
 import { useFailedRoutes } from '../../store/alarms';
 import { useArmedSession } from '../../store/anchor';
-import { SPACE } from '../../theme/sizes';
+import { FIXED_ROW_FONT_SCALE, SPACE } from '../../theme/sizes';
 import { usePalette } from '../../theme/theme';
 import { Button } from '../../ui/Button';
 import { ChartFrame } from '../../ui/ChartFrame';
@@ -38,10 +38,16 @@ function Banner({ alarm, reason }: { alarm: Alarm; reason?: string | null }) {
       role="alert"
       style={{ backgroundColor: usePalette().mob, paddingHorizontal: SPACE.lg, paddingVertical: SPACE.sm }}
     >
-      <Text kind="readout" role="heading" ink="onMob" maxFontSizeMultiplier={1.2}>
+      <Text
+        kind="readout"
+        role="heading"
+        ink="onMob"
+        maxFontSizeMultiplier={FIXED_ROW_FONT_SCALE}
+        style={{ fontVariant: [] }}
+      >
         {t(`alarms.${alarm.kind}.title`)}
       </Text>
-      <Text kind="strong" ink="onMob" maxFontSizeMultiplier={1.2}>
+      <Text kind="strong" ink="onMob" maxFontSizeMultiplier={FIXED_ROW_FONT_SCALE}>
         {reason ?? t(`alarms.${alarm.kind}.body`)}
       </Text>
     </Stack>
@@ -116,7 +122,7 @@ export function WatchAlarm({ alarm, others }: Props) {
   return (
     <>
       <Header title={headingOf(alarm)} />
-      <ChartFrame chart={chart} actions={actions}>
+      <ChartFrame chart={chart} chartShare="40%" actions={actions}>
         <AlarmFigures session={session} kind={alarm.kind} />
         <Troubles others={others} />
       </ChartFrame>

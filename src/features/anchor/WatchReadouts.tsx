@@ -1,7 +1,8 @@
 import { t } from '../../i18n';
-import { writeLength } from '../../i18n/write';
+import { writeLength, writeNumber } from '../../i18n/write';
 import { isFresh, isUsable } from '../../lib/fix/fix';
 import { writeBearing } from '../../lib/geo/notation';
+import { inUnit } from '../../lib/units/measures';
 import { useAnchor } from '../../store/anchor';
 import { useUnits } from '../../store/settings';
 import { Readout } from '../../ui/Readout';
@@ -17,8 +18,8 @@ export function GpsReadout() {
   return (
     <Readout
       label={t('anchor.watch.gps')}
-      value={fresh ? `±${writeLength(fresh.accuracyM, unit)}` : t('common.unknown')}
-      unit={t(`anchor.watch.quality.${quality}`)}
+      value={fresh ? `±${writeNumber(inUnit(fresh.accuracyM, unit))}` : t('common.unknown')}
+      unit={t(`anchor.watch.quality.${quality}`, { unit: t(`common.unit.${unit}`) })}
       ink={quality === 'good' ? 'text' : 'caution'}
     />
   );

@@ -71,7 +71,7 @@ export const anchor = {
     bearing: 'Bearing',
     toAnchor: 'to anchor',
     gps: 'GPS',
-    quality: { good: 'good', weak: 'weak', none: 'no fix' },
+    quality: { good: '{{unit}}, good', weak: '{{unit}}, weak', none: 'no fix' },
     adjust: 'Adjust',
     sound: 'Sound',
     more: 'More for the watch',

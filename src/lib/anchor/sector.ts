@@ -3,7 +3,7 @@ import { bearingTo, metresBetween, pointAt, wrapBearing, type LatLon } from '../
 import type { NoGoSector } from './ground';
 
 export const SECTOR_HANDLES = ['fromDeg', 'toDeg', 'fromM'] as const;
-export type SectorHandle = (typeof SECTOR_HANDLES)[number];
+type SectorHandle = (typeof SECTOR_HANDLES)[number];
 
 const FIRST_WIDTH_DEG = 70;
 /** Narrower than this, a boat could cross it between two fixes. */

@@ -30,7 +30,7 @@ export type Watch = {
 
 export type Alert = { t: number; kind: 'drag' | 'sector' | 'creep' };
 /** `alerts` are those that begin with this step. A report that is no fix returns `watch` itself. */
-export type Step = { watch: Watch; alerts: Alert[] };
+type Step = { watch: Watch; alerts: Alert[] };
 export type WatchOptions = { ignoreJumps: boolean };
 
 export const beginWatch = (t: number): Watch => ({

@@ -87,7 +87,7 @@ export function SetupView({ onArmed }: { onArmed: (sessionId: string) => void })
 
   return (
     <Page bare title={session ? undefined : t('anchor.setup.title')} tools={tools}>
-      <ChartFrame chart={<SetupChart setup={setup} />} chartShare="30%" actions={actions}>
+      <ChartFrame chart={<SetupChart setup={setup} />} chartShare="33%" actions={actions}>
         {!located && <LocationNotice />}
         <TackleFields form={form} names={['rodeM', 'depthM', 'marginM']} />
         {tideOnly && (

@@ -5,25 +5,27 @@ import { t } from '../../../i18n';
 import { anchorOf, markAt, USUAL_MARGIN_M, type Tackle } from '../../../lib/anchor/ground';
 import { isFresh } from '../../../lib/fix/fix';
 import { metresBetween, type LatLon } from '../../../lib/geo/sphere';
+import { fromUnit, inUnit, type LengthUnit } from '../../../lib/units/measures';
 import { askForTheNight } from '../../../services/anchor/askForTheNight';
 import { armWatch, markAnchor } from '../../../services/anchor/commands';
 import { anchorState, hasLapsed } from '../../../services/anchor/state';
 import { useAnchor } from '../../../store/anchor';
 import { useBoat } from '../../../store/boat';
-import { useSettings } from '../../../store/settings';
+import { useSettings, useUnits } from '../../../store/settings';
 import { toast } from '../../../ui/toast';
 import { useAnchorTide, useTidePrefill } from '../../tides/useAnchorTide';
 import { useTrail } from '../useTrail';
 import { questionPlan } from './questionPlan';
 import { useTackleForm, type TypedTackle } from './tackleForm';
 
-const BLANK: TypedTackle = {
+/** The usual margin is rounded up in the skipper's unit: 50 ft, and not 49.21. */
+const blankIn = (unit: LengthUnit): TypedTackle => ({
   rodeM: null,
   depthM: null,
   bowHeightM: null,
   lengthM: null,
-  marginM: USUAL_MARGIN_M,
-};
+  marginM: fromUnit(Math.ceil(inUnit(USUAL_MARGIN_M, unit)), unit),
+});
 /** What a mark holds until the numbers are given. It is never shown, and never watched. */
 const NO_TACKLE: Tackle = { rodeM: 0, depthM: 0, bowHeightM: 0, lengthM: 0, marginM: 0 };
 
@@ -31,10 +33,13 @@ function usePrefilledForm() {
   const session = useAnchor((state) => state.session);
   const lastTackle = useSettings((settings) => settings.lastTackle);
   const profile = useBoat();
+  const unit = useUnits().length;
   const given = session?.rodeM ? session : null;
-  const { rodeM, depthM, marginM, ...typedHull } = given ?? lastTackle ?? BLANK;
+  const { rodeM, depthM, marginM, ...typedHull } = given ?? lastTackle ?? blankIn(unit);
   const { bowHeightM, lengthM } = profile ?? typedHull;
-  const form = useTackleForm({ rodeM, depthM, bowHeightM, lengthM, marginM }, given?.soundedAt ?? null);
+  // After a lapsed watch she may lie elsewhere, so its sounding gives no tide advice.
+  const soundedAt = given && !hasLapsed(given) ? given.soundedAt : null;
+  const form = useTackleForm({ rodeM, depthM, bowHeightM, lengthM, marginM }, soundedAt);
 
   const prefill = useTidePrefill();
   const tideOnly = form.soundedAt === null ? prefill : null;
@@ -77,7 +82,7 @@ export function useSetup(onArmed: (sessionId: string) => void) {
   const planAt = (at: LatLon, tackle: Tackle) => ({ ...tackle, ...markAt(at), soundedAt: form.soundedAt });
   const place = (at: LatLon) => markAnchor(planAt(at, form.tackle ?? NO_TACKLE));
   const armAt = (at: LatLon) =>
-    form.submit(async (tackle) => {
+    form.submit(async (tackle: Tackle) => {
       const plan = planAt(at, tackle);
       if (!(await questionPlan(plan, fix, tide))) return;
       const arming = armWatch(plan);
