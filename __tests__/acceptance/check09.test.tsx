@@ -7,7 +7,7 @@ test('1015 and then 1011 hPa from the sensor, three hours apart, show the storm 
   await launch();
   await wait(5);
   expect(screen.getByText('1015.0 hPa')).toBeTruthy();
-  expect(screen.getByText('Not enough data')).toBeTruthy();
+  expect(screen.getByText('No trend yet')).toBeTruthy();
   expect(screen.queryByText('Storm warning')).toBeNull();
 
   await setAppState('background');
@@ -32,5 +32,5 @@ test('so do the same readings entered by hand, until one is deleted', async () =
   await tap(/^Delete 1015.0 hPa/);
   await tap('Delete');
   expect(screen.queryByText('Storm warning')).toBeNull();
-  expect(screen.getByText('Not enough data')).toBeTruthy();
+  expect(screen.getByText('No trend yet')).toBeTruthy();
 });

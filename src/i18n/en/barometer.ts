@@ -5,7 +5,7 @@ export const barometer = {
   changeIn3h: '{{change}} {{unit}} in 3 h',
   readAt: 'Read at {{time}}',
   tendency: {
-    unknown: 'Not enough data',
+    unknown: 'No trend yet',
     steady: 'Steady',
     risingSlowly: 'Rising slowly',
     rising: 'Rising',
