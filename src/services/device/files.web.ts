@@ -1,12 +1,21 @@
 import type { Files } from './files';
 
 const objectUrls = new Map<string, string>();
+/** Tiles come a column at a time, and finding their folder takes longer than writing one. */
+let last: { path: string; folder: FileSystemDirectoryHandle } | undefined;
+
+async function folderAt(names: string[], create: boolean) {
+  const path = names.join('/');
+  if (last?.path === path) return last.folder;
+  let folder = await navigator.storage.getDirectory();
+  for (const name of names) folder = await folder.getDirectoryHandle(name, { create });
+  last = { path, folder };
+  return folder;
+}
 
 async function locate(path: string, create: boolean) {
   const names = ['files', ...path.split('/')];
-  let folder = await navigator.storage.getDirectory();
-  for (const name of names.slice(0, -1)) folder = await folder.getDirectoryHandle(name, { create });
-  return { folder, name: names.at(-1) as string };
+  return { folder: await folderAt(names.slice(0, -1), create), name: names.at(-1) as string };
 }
 
 function unlessMissing(error: unknown) {
@@ -22,10 +31,12 @@ function forget(path: string) {
   }
 }
 
-async function store(path: string, data: Blob) {
+async function store(path: string, data: FileSystemWriteChunkType) {
   const { folder, name } = await locate(path, true);
   try {
-    await data.stream().pipeTo(await (await folder.getFileHandle(name, { create: true })).createWritable());
+    const file = await (await folder.getFileHandle(name, { create: true })).createWritable();
+    await file.write(data);
+    await file.close();
   } catch (error) {
     await files.remove(path);
     throw error;
@@ -49,7 +60,7 @@ async function namesOfFolders(path: string) {
 }
 
 export const files: Files = {
-  write: (path, bytes) => store(path, new Blob([bytes as BlobPart])),
+  write: (path, bytes) => store(path, bytes as BufferSource),
   async writeInParts(path, fill) {
     const parts: Blob[] = [];
     await fill((text) => parts.push(new Blob([text])));
@@ -63,7 +74,8 @@ export const files: Files = {
     forget(path);
     await locate(path, false)
       .then(({ folder, name }) => folder.removeEntry(name, { recursive: true }))
-      .catch(unlessMissing);
+      .catch(unlessMissing)
+      .finally(() => (last = undefined));
   },
   async freeBytes() {
     const { quota = 0, usage = 0 } = await navigator.storage.estimate();
