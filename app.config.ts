@@ -67,6 +67,8 @@ const config: ExpoConfig = {
     ['./plugins/withBackgroundModes', ['location', 'audio']],
     './plugins/withExactAlarms',
     './plugins/withBackupRules',
+    // Built with Xcode 27, an app that has no scene stops at launch.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     [
       'expo-location',
       {

@@ -105,6 +105,12 @@ describe('iOS', () => {
     expect(info.UIBackgroundModes).toEqual(['location', 'audio']);
   });
 
+  test('starts in a scene, as Xcode 27 demands', () => {
+    const [scene] = info.UIApplicationSceneManifest.UISceneConfigurations.UIWindowSceneSessionRoleApplication;
+    expect(scene.UISceneDelegateClassName).toBe('EXExpoAppSceneDelegate');
+    expect(text(`${IOS}/AppDelegate.swift`)).toContain('ExpoReactNativeFactoryProvider');
+  });
+
   test('alarms are time-sensitive, and there is no push entitlement', () => {
     expect({ ...plist(`${IOS}/BoatCaptainAssistant.entitlements`) }).toEqual({
       'com.apple.developer.usernotifications.time-sensitive': true,
