@@ -173,7 +173,7 @@ test('the night’s account takes a note, is shared in both forms, and is delete
     { t: 15, kind: 'drag' },
   ]);
 
-  await tap('Delete');
+  await tap('Delete anchorage');
   await tap('Delete');
   expect(['anchorSessions', 'anchorEvents', 'anchorTrails', 'trackPoints'].map(rows)).toEqual([0, 0, 0, 0]);
 });

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import {
+  groundOf,
   anchorOf,
   inNoGoSector,
   lyingOffM,
@@ -89,4 +90,19 @@ describe('a no-go sector', () => {
     );
     expect([19.99, 20].map((m) => holds({ fromDeg: 0, toDeg: 90, fromM: 20 }, 45, m))).toEqual([false, true]);
   });
+});
+
+test('the ground of a session is its mark, tackle and sector, and nothing else', () => {
+  const ground = {
+    anchorLat: 1,
+    anchorLon: 2,
+    rodeM: 30,
+    depthM: 5,
+    bowHeightM: 1,
+    lengthM: 10,
+    marginM: 15,
+  };
+  const sector = { fromDeg: 10, toDeg: 80, fromM: 20 };
+  expect(groundOf({ ...ground, note: 'Sand' })).toEqual({ ...ground, sector: null });
+  expect(groundOf({ ...ground, sector })).toEqual({ ...ground, sector });
 });

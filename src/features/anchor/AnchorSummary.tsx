@@ -15,26 +15,28 @@ export function AnchorSummary() {
   const { status, tone, words, lyingWords } = useWatchStatus();
   const practice = useAnchor((state) => state.session?.practice);
   const { ink, bodyInk, surface } = useStatusLook(tone);
+  const off = status === 'off';
+  const sideInk = off ? 'quiet' : bodyInk;
   const card = useCardSurface();
   const detail = status === 'off' || status === 'marked' ? t(`anchor.summary.${status}`) : lyingWords;
   return (
-    <Touchable onPress={useWatchExits().goToAnchor} style={[card, status !== 'off' && surface]}>
+    <Touchable onPress={useWatchExits().goToAnchor} style={[card, !off && surface]}>
       <Inline gap="md" style={{ padding: SPACE.lg }}>
         <Icon name="anchor" ink={ink} size={36} />
         <Stack gap="xs" grow>
-          <Text kind="label" ink={bodyInk}>
+          <Text kind="label" ink={sideInk}>
             {t(practice ? 'anchor.practice.label' : 'anchor.title')}
           </Text>
-          <Text kind="section" role="none" ink={status === 'off' ? 'text' : ink}>
+          <Text kind="section" role="none" ink={off ? 'text' : ink}>
             {words}
           </Text>
           {!!detail && (
-            <Text kind="hint" ink={bodyInk}>
+            <Text kind="hint" ink={sideInk}>
               {detail}
             </Text>
           )}
         </Stack>
-        <Icon name="chevron-right" ink={bodyInk} />
+        <Icon name="chevron-right" ink={sideInk} />
       </Inline>
     </Touchable>
   );

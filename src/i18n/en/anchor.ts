@@ -165,8 +165,9 @@ export const anchor = {
     addNote: 'Add a note',
     gpx: 'Share as GPX',
     replay: 'Share for replay',
-    deleteTitle: 'Delete this anchorage?',
-    deleteText: 'Its trail and note are removed for good.',
+    delete: 'Delete anchorage',
+    deleteQuestion: 'Delete this anchorage?',
+    deleteText: 'Its trail and note will be gone for good.',
   },
   event: {
     armed: 'Watch started',

@@ -15,7 +15,7 @@ import { Button } from '../../../ui/Button';
 import { RowCard } from '../../../ui/Card';
 import { ChartFrame } from '../../../ui/ChartFrame';
 import { Chip } from '../../../ui/Chip';
-import { confirmDelete } from '../../../ui/confirmDelete';
+import { DeleteButton } from '../../../ui/DeleteButton';
 import { FormSheet } from '../../../ui/form/FormSheet';
 import { NOTE_CHARS, optionalText } from '../../../ui/form/rules';
 import { TextField } from '../../../ui/form/TextField';
@@ -46,7 +46,6 @@ export function NightAccount({ stay }: { stay: Stay }) {
   const anchor = anchorOf(session);
 
   async function remove() {
-    if (!(await confirmDelete(t('anchor.history.deleteTitle'), t('anchor.history.deleteText')))) return;
     await deleteSession(session.id);
     navigation.goBack();
   }
@@ -113,7 +112,12 @@ export function NightAccount({ stay }: { stay: Stay }) {
           onPress={() => shareForReplay(session)}
         />
       </Inline>
-      <Button look="dangerOutlined" icon="delete-outline" label={t('common.delete')} onPress={remove} />
+      <DeleteButton
+        label={t('anchor.history.delete')}
+        question={t('anchor.history.deleteQuestion')}
+        text={t('anchor.history.deleteText')}
+        onDelete={remove}
+      />
       {noting && (
         <FormSheet
           title={t('anchor.history.one')}
