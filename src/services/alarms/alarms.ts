@@ -40,7 +40,7 @@ let wakeUp: ReturnType<typeof setTimeout> | undefined;
 let lastSeenT = 0;
 
 const putAlarm = (sql: Sql, kind: AlarmKind, alarm: Alarm | undefined) =>
-  putState(sql, STATE_PREFIX + kind, alarm && !alarm.practice ? alarm : null);
+  putState(sql, STATE_PREFIX + kind, alarm ?? null);
 
 /** Only a convenience for a live app: timers freeze in the background, so the OS holds every deadline too. */
 function wakeSoon() {
@@ -77,7 +77,6 @@ async function change(kind: AlarmKind, next: Change, { saved = false, repost = f
   const before = alarmBoard.getState()[kind];
   const after = next(before, Date.now());
   if (after === before && !repost) return;
-  lastSeenT ||= Date.now();
   const loudestBefore = ringingOn(alarmBoard.getState())[0]?.sound;
   alarmBoard.setState({ [kind]: after });
   const board = alarmBoard.getState();
