@@ -6,6 +6,7 @@ test('two fixes 50 m from the anchor play the chosen sound under a full-screen a
   await dropAnchor();
   await tap('Sound');
   await tap('Ship’s bell');
+  await tap('Close');
   await tap('Home', 'tab');
   await nextFix({ metres: 50, bearing: 225 });
   expect(loopsPlaying()).toEqual([]);

@@ -19,13 +19,13 @@ async function openModule(name) {
   await tap(new RegExp(`^${name}`), 'button');
 }
 
-const inTurn =
+export const inTurn =
   (...steps) =>
   async () => {
     for (const step of steps) await (typeof step === 'function' ? step() : tap(step));
   };
-const more = (name) => () => openModule(name);
-const tab = (name) => () => tap(name, 'tab');
+export const more = (name) => () => openModule(name);
+export const tab = (name) => () => tap(name, 'tab');
 
 /**
  * In order, since later ones use what earlier ones saved. `open` starts where the last form left off. Once the good

@@ -28,7 +28,10 @@ export function Providers({ children }: PropsWithChildren) {
     }),
     [accent, page, text, divider],
   );
-  useEffect(() => void colourSystemChrome({ page, accent, isLight: name === 'light' }), [page, accent, name]);
+  useEffect(
+    () => void colourSystemChrome({ page, accent, isLight: name === 'light', isNight: name === 'night' }),
+    [page, accent, name],
+  );
   return (
     <GestureHandlerRootView style={{ flex: 1, backgroundColor: page }}>
       {/* Its icons cannot be made red. */}

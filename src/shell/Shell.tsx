@@ -8,8 +8,10 @@ import { MobButton } from '../features/mob/MobButton';
 import { MobLayer } from '../features/mob/MobLayer';
 import { WatchNews } from '../features/readiness/WatchNews';
 import { t } from '../i18n';
+import { ringingOn } from '../lib/alarms/board';
 import { Tabs } from '../navigation/Tabs';
 import { reconcile, startUp } from '../services/startUp';
+import { useAlarmBoard } from '../store/alarms';
 import { useMob } from '../store/mob';
 import { useStorageState } from '../store/storage';
 import { FONT_FILES } from '../theme/fonts';
@@ -17,6 +19,7 @@ import { HEADER_DP, MOB_WIDTH_DP, SPACE } from '../theme/sizes';
 import { Bulkhead } from '../ui/Bulkhead';
 import { QuestionLayer } from '../ui/confirm';
 import { ICON_FONT } from '../ui/Icon';
+import { useAnySheetOpen } from '../ui/openSheets';
 import { toast } from '../ui/toast';
 import { ToastLayer } from '../ui/ToastLayer';
 import { Providers } from './Providers';
@@ -24,6 +27,7 @@ import { storageTrouble, Trouble } from './Trouble';
 
 function Screens() {
   const { restored, failure } = useStorageState();
+  const underSheet = useAnySheetOpen();
   useEffect(() => {
     if (restored && failure) toast(storageTrouble(failure), { tone: 'danger' });
   }, [restored, failure]);
@@ -37,7 +41,9 @@ function Screens() {
         <Trouble title={t('common.crash.title')} text={t('common.crash.body')} retry={retry} />
       )}
     >
-      <Tabs />
+      <View aria-hidden={underSheet} style={styles.fill}>
+        <Tabs />
+      </View>
       <WatchNews />
       <PortalHost name="root" />
     </Bulkhead>
@@ -47,11 +53,14 @@ function Screens() {
 /** Bottom first. The alarm and the MOB button stand outside whatever the screens may do. */
 function Layers() {
   const overboard = useMob(({ incident, putAway }) => !!incident && !putAway);
+  const ringing = useAlarmBoard((board) => ringingOn(board).length > 0);
   const { top, left, right } = useSafeAreaInsets();
   return (
     <View style={[styles.fill, { marginLeft: left, marginRight: right }]}>
       <View aria-hidden={overboard} style={styles.fill}>
-        <Screens />
+        <View aria-hidden={ringing} style={styles.fill}>
+          <Screens />
+        </View>
         <AlarmLayer />
       </View>
       <MobLayer />

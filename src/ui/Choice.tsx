@@ -54,6 +54,7 @@ export function Choice<Option>({ label, hideLabel, options, nameOf, value, onCha
 const styles = StyleSheet.create({
   pill: {
     flexGrow: 1,
+    maxWidth: '50%',
     justifyContent: 'center',
     paddingHorizontal: SPACE.md,
     borderWidth: 1,

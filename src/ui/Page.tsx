@@ -22,6 +22,15 @@ export function Scroll({ children }: PropsWithChildren) {
   return <FormScroll inside={pageColumn}>{children}</FormScroll>;
 }
 
+export function Footer({ children }: PropsWithChildren) {
+  return (
+    <>
+      <Hairline />
+      <View style={[pageColumn, styles.footer]}>{children}</View>
+    </>
+  );
+}
+
 type Props = PropsWithChildren<{
   title?: string;
   /** Beside the title. */
@@ -38,12 +47,7 @@ export function Page({ title, tools, footer, bare, children }: Props) {
     <KeyboardAvoidingView behavior="padding" style={{ flex: 1, backgroundColor: usePalette().page }}>
       <Header title={title}>{tools}</Header>
       {bare ? <View style={styles.bare}>{children}</View> : <Scroll>{children}</Scroll>}
-      {!!footer && (
-        <>
-          <Hairline />
-          <View style={[pageColumn, styles.footer]}>{footer}</View>
-        </>
-      )}
+      {!!footer && <Footer>{footer}</Footer>}
     </KeyboardAvoidingView>
   );
 }

@@ -6,7 +6,9 @@ import { t } from '../i18n';
 import { COLUMN_DP, CORNER, HEADER_DP, SPACE } from '../theme/sizes';
 import { usePalette } from '../theme/theme';
 import { IconButton } from './Button';
-import { pageColumn, Scroll } from './Page';
+import { DoubleTapShield } from './DoubleTapShield';
+import { useSheetCovered } from './openSheets';
+import { Footer, Scroll } from './Page';
 import { Inline } from './Stack';
 import { Text } from './Text';
 import { useBackButton } from './useBackButton';
@@ -16,6 +18,7 @@ type Props = PropsWithChildren<{ title: string; onClose: () => unknown; footer?:
 export function SheetFrame({ title, onClose, footer, children }: Props) {
   const { page, outline, scrim } = usePalette();
   const { top, bottom } = useSafeAreaInsets();
+  const covered = useSheetCovered();
   useBackButton(onClose);
   useEffect(() => Keyboard.dismiss, []);
   return (
@@ -28,6 +31,7 @@ export function SheetFrame({ title, onClose, footer, children }: Props) {
       />
       <View
         role="dialog"
+        aria-hidden={covered}
         aria-label={title}
         style={[styles.sheet, { backgroundColor: page, borderColor: outline, paddingBottom: bottom }]}
       >
@@ -39,8 +43,9 @@ export function SheetFrame({ title, onClose, footer, children }: Props) {
           <IconButton icon="close" label={t('common.close')} onPress={onClose} />
         </Inline>
         <Scroll>{children}</Scroll>
-        {!!footer && <View style={[pageColumn, { gap: SPACE.sm }]}>{footer}</View>}
+        {!!footer && <Footer>{footer}</Footer>}
       </View>
+      <DoubleTapShield />
     </KeyboardAvoidingView>
   );
 }

@@ -65,6 +65,7 @@ test('set late, lying 35 m off, "Already anchored" lets her swing 90° with no a
   await type('Bearing (°T)', '360');
   await tap('Place the anchor');
   await tap('Start the watch');
+  await tap('Done');
   for (let bearing = 180; bearing <= 270; bearing += 10) await nextFix({ metres: 35, bearing });
   expect(screen.getByText('Holding')).toBeTruthy();
   expect(phone.notifications.shown).toEqual([]);

@@ -7,7 +7,7 @@ export type ColourSystemChrome = (colours: {
   page: string;
   accent: string;
   isLight: boolean;
-  isNight?: boolean;
+  isNight: boolean;
 }) => Promise<void>;
 
 export const colourSystemChrome: ColourSystemChrome = async ({ page, isLight, isNight }) => {
