@@ -18,9 +18,15 @@ const WHOLE_LIBRARIES = [
 ];
 const restrictImports = (...patterns) => ['error', { paths: WHOLE_LIBRARIES, patterns }];
 
+// TypeScript knows its own globals, and the cycle rule would serialise all 1,100 at every import: half of lint's time.
+const expoRules = expo.map((block) => ({
+  ...block,
+  languageOptions: { ...block.languageOptions, globals: {} },
+}));
+
 module.exports = defineConfig([
   { ignores: ['dist', 'android', 'ios', '.expo', '.stryker-tmp', 'reports', 'test-results'] },
-  expo,
+  expoRules,
   {
     rules: {
       // Hermes miscompiles some loops that reassign their own parameters.
@@ -72,7 +78,7 @@ module.exports = defineConfig([
   },
   {
     files: ['*.js', 'scripts/**', 'plugins/**', 'bench/**', 'e2e/**', '__tests__/**'],
-    languageOptions: { globals: { ...globals.node, ...globals.jest } },
+    languageOptions: { globals: { ...globals.node, ...globals.browser, ...globals.jest } },
   },
   {
     // A restart is simulated by requiring the app afresh.

@@ -48,6 +48,7 @@ module.exports = {
       ...shared,
       displayName: 'app',
       preset: 'jest-expo',
+      runtime: '<rootDir>/__tests__/support/runtime.js',
       resolver: 'react-native-worklets/jest/resolver',
       testMatch: ['<rootDir>/__tests__/**/*.test.{ts,tsx}'],
       testPathIgnorePatterns: ['<rootDir>/__tests__/(lib|scripts)/'],

@@ -29,7 +29,7 @@ function wireReactNative() {
 
 /** The process dies. What the OS holds lives on. */
 export function killApp() {
-  running.library?.cleanup();
+  running.library?.screen.unmount();
   running.library = null;
   if (phone.process) phone.process.dead = true;
   phone.process = null;

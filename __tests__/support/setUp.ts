@@ -8,6 +8,9 @@ jest.mock(
 );
 jest.mock('expo-font', () => ({ useFonts: () => [true, null], isLoaded: () => true }));
 
+// React takes a stack trace for each element that it makes, and Jest asks for 100 frames.
+Error.stackTraceLimit = 10;
+
 beforeAll(loadSqlite);
 beforeEach(() => {
   resetPhone();
