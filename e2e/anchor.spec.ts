@@ -72,3 +72,27 @@ test('a field stays in view when the keyboard takes its room', async ({ app, pag
   await page.setViewportSize({ width: 360, height: 380 });
   await expect(field).toBeInViewport({ ratio: 1 });
 });
+
+test('the second tap of a double tap neither answers a question nor closes a sheet', async ({
+  app,
+  page,
+}) => {
+  await page.setViewportSize({ width: 360, height: 640 });
+  await app.open();
+  await dropAnchor(app);
+  // So that a busy machine cannot stretch the time between the taps.
+  await page.clock.pauseAt('2027-06-12T18:00:50Z');
+  for (const [name, sheet] of [
+    ['Raise anchor', 'Keep watching'],
+    ['More for the watch', 'Bedside'],
+  ]) {
+    const { x, y, width, height } = await page.getByRole('button', { name }).boundingBox();
+    for (let taps = 0; taps < 2; taps++) {
+      await page.mouse.click(x + width / 2, y + height / 2);
+      await page.clock.runFor(200);
+      await expect(page.getByRole('dialog')).toContainText(sheet);
+    }
+    await app.closeSheet();
+  }
+  await app.sees('Holding');
+});

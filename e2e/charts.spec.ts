@@ -24,6 +24,8 @@ async function startDownload(app) {
   await app.tap('It is allowed: download');
 }
 
+test.use({ online: true });
+
 test('an area downloaded from a troublesome server shows offline, with the grid beyond it', async ({
   app,
   page,

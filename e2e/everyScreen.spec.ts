@@ -60,23 +60,28 @@ const CHECKS = {
   // The dark and night palettes are checked pair by pair in Jest.
   'by day, with names and contrast': {
     nightMode: false,
-    faultsOn: (page) => page.evaluate(accessFaults, RULES),
+    async faultsOn(page) {
+      if (await page.evaluate(() => !window.axe)) await page.evaluate(AXE);
+      return page.evaluate(accessFaults, RULES);
+    },
   },
 };
 
 for (const [title, { nightMode, faultsOn }] of Object.entries(CHECKS)) {
   for (const [part, tour] of Object.entries(TOURS)) {
-    test(`${title}: ${part}`, async ({ app, page, tiles }) => {
-      await page.emulateMedia({ colorScheme: 'light' });
-      await app.open({ settings: { nightMode } });
-      await page.evaluate(AXE);
-      const faults = [];
-      async function look(name) {
-        await page.evaluate(() => window.databaseIdle());
-        faults.push(...(await faultsOn(page)).map((fault) => `${name}: ${fault}`));
-      }
-      await tour(app, look, { page, tiles });
-      expect(faults).toEqual([]);
+    test.describe(() => {
+      test.use({ online: part === 'charts' });
+      test(`${title}: ${part}`, async ({ app, page, tiles }) => {
+        await page.emulateMedia({ colorScheme: 'light' });
+        await app.open({ settings: { nightMode } });
+        const faults = [];
+        async function look(name) {
+          await page.evaluate(() => window.databaseIdle());
+          faults.push(...(await faultsOn(page)).map((fault) => `${name}: ${fault}`));
+        }
+        await tour(app, look, { page, tiles });
+        expect(faults).toEqual([]);
+      });
     });
   }
 }

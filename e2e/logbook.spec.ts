@@ -5,11 +5,9 @@ import { startPassage } from './support/logbook';
 test('check 5: offline, Log now adds position, COG and SOG, and the passage exports', async ({
   app,
   page,
-  context,
 }) => {
   await app.open();
   await startPassage(app);
-  await context.setOffline(true);
   await app.nextFix({ from: { lat: 47.999999, lon: -0.5 }, speed: 3.09, heading: 245 });
   await app.sees('48°00.000′N 000°30.000′W');
   await app.tap('Log now');

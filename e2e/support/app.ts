@@ -1,4 +1,5 @@
 import { test as base, expect } from '@playwright/test';
+import { join } from 'node:path';
 import { serveWeb } from '../../scripts/support/serve.mjs';
 import { pointAt } from '../../src/lib/geo/sphere';
 
@@ -33,12 +34,22 @@ function trackDatabaseCalls() {
   };
 }
 
+/** Cuts the browser's network, and hands it the app's own files from disk, as a phone has them. */
+async function goOffline(context, url) {
+  await context.route(`${url}/**`, (route) => {
+    const path = decodeURIComponent(new URL(route.request().url()).pathname);
+    return route.fulfill({ path: join('dist', path === '/' ? 'index.html' : path) });
+  });
+  await context.setOffline(true);
+}
+
 function appOn(page, gps, url) {
   const app = {
     /** Opens the app with these settings, on a clock that the test can wind on. */
     async open({ settings = {}, time = '2027-06-12T18:00:00Z', realClock = false } = {}) {
       if (!realClock) await page.clock.install({ time });
       await page.addInitScript((stored) => {
+        if (location.href === 'about:blank') return;
         for (const [name, value] of Object.entries(stored))
           localStorage[`settings.${name}`] ??= JSON.stringify(value);
       }, settings);
@@ -99,8 +110,11 @@ export const test = base.extend({
     },
     { scope: 'worker' },
   ],
+  /** For the tests that fetch tiles, and for timings. */
+  online: [false, { option: true }],
   /** Fails any test in which the page throws, or asks for anything beyond this machine. */
-  async app({ page, context, url }, use) {
+  async app({ page, context, url, online }, use) {
+    if (!online) await goOffline(context, url);
     const faults = [];
     page.on('pageerror', (error) => faults.push(error.stack));
     // React reports here what an error boundary has caught.

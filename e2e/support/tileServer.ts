@@ -33,8 +33,8 @@ export async function addAddress(app, page, layer, address) {
   await app.tap('Preview');
 }
 
-export async function pickFile(app, page, name, buffer) {
+export async function pickFile(app, page, name, buffer, button = 'Import MBTiles file') {
   const choosing = page.waitForEvent('filechooser');
-  await app.tap('Import MBTiles file');
-  await (await choosing).setFiles({ name, mimeType: 'application/octet-stream', buffer });
+  await app.tap(button);
+  await (await choosing).setFiles({ name, buffer });
 }
