@@ -1,4 +1,4 @@
-import { buildWeb, installPackages } from './support/run.mjs';
+import { BUILD_WEB, installPackages, run } from './support/run.mjs';
 
 installPackages();
-buildWeb();
+run(BUILD_WEB);

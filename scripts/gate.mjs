@@ -1,12 +1,18 @@
 import { installBrowser } from './support/browser.mjs';
-import { buildWeb, bundle, installPackages, run, runTogether } from './support/run.mjs';
+import { BUILD_WEB, bundling, installPackages, run, runTogether } from './support/run.mjs';
+
+// Hermes's compiler is not built for Linux on Arm.
+const bytecode = process.platform === 'linux' && process.arch === 'arm64' ? '--no-bytecode' : '';
 
 installPackages();
 installBrowser();
-await runTogether('npx prettier --check . --log-level warn', 'npm run -s lint', 'npx tsc');
-// Hermes's compiler is not built for Linux on Arm.
-const bytecode = process.platform === 'linux' && process.arch === 'arm64' ? '--no-bytecode' : '';
-bundle(`--platform android --platform ios ${bytecode} --output-dir reports/phone-bundles`);
-buildWeb();
+// Each of these leaves a core idle for some of its time.
+await runTogether(
+  'npx prettier --check . --log-level warn',
+  'npm run -s lint',
+  'npx tsc',
+  bundling(`--platform android --platform ios ${bytecode} --output-dir reports/phone-bundles`),
+  BUILD_WEB,
+);
 run('npx jest');
 run('npx playwright test');

@@ -1,7 +1,7 @@
-import { buildWeb, installPackages } from './support/run.mjs';
+import { BUILD_WEB, installPackages, run } from './support/run.mjs';
 
 installPackages();
-buildWeb();
+run(BUILD_WEB);
 // Only now are the packages there to import.
 const { serveWeb } = await import('./support/serve.mjs');
 // A browser keeps the app's records by port, so the port stays the same.

@@ -30,7 +30,7 @@ export function installPackages() {
 }
 
 /** Left to itself, Metro uses only one core of two. */
-export const bundle = (options) =>
-  run(`npx expo export --max-workers ${Math.min(4, availableParallelism())} ${options}`);
+export const bundling = (options) =>
+  `npx expo export --max-workers ${Math.min(4, availableParallelism())} ${options}`;
 
-export const buildWeb = () => bundle('--platform web --output-dir dist');
+export const BUILD_WEB = bundling('--platform web --output-dir dist');
