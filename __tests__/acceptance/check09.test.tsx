@@ -24,7 +24,9 @@ test('so do the same readings entered by hand, until one is deleted', async () =
   await openModule('Barometer');
   expect(screen.getByText('No pressure sensor')).toBeTruthy();
   await enterReading('1011');
+  expect(screen.getByText(/^Saved 1011/)).toBeTruthy();
   await enterReading(' 1015,0 ', 3);
+  expect(screen.queryByText(/^Saved/)).toBeNull();
   expect(screen.getByText(/^Pressure fell 4.0 hPa between/)).toBeTruthy();
   expect(screen.getByLabelText('3 h change −4.0 hPa')).toBeTruthy();
   expect(notified('Storm warning')).toHaveLength(1);

@@ -1,15 +1,17 @@
 import { useState } from 'react';
 import { t } from '../../i18n';
 import { writeReading } from '../../i18n/writeWeather';
+import { warningAt } from '../../lib/barometer/outlook';
 import type { PressureReading } from '../../lib/barometer/reading';
 import { saveReading } from '../../services/barometer/readings';
+import { pressureOutlook } from '../../services/barometer/state';
 import { useUnits } from '../../store/settings';
 import { Choice } from '../../ui/Choice';
 import { DateField } from '../../ui/form/DateField';
 import { FormSheet } from '../../ui/form/FormSheet';
 import { NumberField } from '../../ui/form/NumberField';
 import { TextField } from '../../ui/form/TextField';
-import { toast } from '../../ui/toast';
+import { dismissToast, toast } from '../../ui/toast';
 import { blankReading, PRESSURE_UNITS, readingSchema } from './readingForm';
 
 export function ReadingSheet({ onClose }: { onClose: () => void }) {
@@ -17,6 +19,8 @@ export function ReadingSheet({ onClose }: { onClose: () => void }) {
   const [initial] = useState(() => blankReading(unit, Date.now()));
   async function save(reading: PressureReading) {
     await saveReading(reading);
+    // The toast would lie over the storm banner.
+    if (warningAt(pressureOutlook.getState(), Date.now())) return dismissToast();
     toast(t('barometer.entry.saved', { reading: writeReading(reading, unit) }));
   }
   return (

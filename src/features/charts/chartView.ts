@@ -4,7 +4,7 @@ import type { LatLon } from '../../lib/geo/sphere';
 import type { Camera } from '../../map/scene';
 
 /** What the Chart tab shows in place of following the boat. */
-export type Subject = { kind: 'track' | 'area'; id: string };
+type Subject = { kind: 'track' | 'area'; id: string };
 
 /** `showings` counts each time a subject is chosen. `camera` is where the Chart tab last looked. */
 export const useChartView = create<{ subject: Subject | null; showings: number; camera: Camera | null }>(

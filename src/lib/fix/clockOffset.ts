@@ -8,7 +8,7 @@ const STEADY_MS = 2 * SECOND_MS;
 const PROOF_MS = 2 * FIX_INTERVAL_MS - STEADY_MS;
 
 /** `offsetMs` is what to add to a fix's time. `trial` is another offset that has held since `sinceT`. */
-export type ClockOffset = { offsetMs: number; trial: { offsetMs: number; sinceT: number } | null };
+type ClockOffset = { offsetMs: number; trial: { offsetMs: number; sinceT: number } | null };
 export const CLOCKS_AGREE: ClockOffset = { offsetMs: 0, trial: null };
 
 /** Learn only from fixes that come straight from the receiver: through the task, a steady lag may be real lateness. */

@@ -3,7 +3,7 @@ import { FIX_INTERVAL_MS, FRESH_MS, isFix, isUsable, type Fix, type Report } fro
 /** Without slack, a gap of 4.98 s would become one of 10 s. */
 const LEAST_GAP_MS = 0.9 * FIX_INTERVAL_MS;
 
-export type Sampler = { lastT: number; usableT: number };
+type Sampler = { lastT: number; usableT: number };
 export const FRESH_SAMPLER: Sampler = { lastT: -Infinity, usableT: -Infinity };
 
 /** Thins a batch to one fix in 5 s, oldest first. A weak fix never takes a usable one's turn. */

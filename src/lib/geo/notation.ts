@@ -1,7 +1,7 @@
 import { wrapBearing, type LatLon } from './sphere';
 
 const WINDS = ['N', 'NE', 'E', 'SE', 'S', 'SW', 'W', 'NW'] as const;
-export type Wind = (typeof WINDS)[number];
+type Wind = (typeof WINDS)[number];
 export const nearestWind = (deg: number): Wind => WINDS[Math.round(wrapBearing(deg) / 45) % 8] ?? 'N';
 
 /** Zero-padded degrees and minutes. Rounds before splitting, so that minutes never read 60. */

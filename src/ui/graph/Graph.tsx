@@ -21,7 +21,7 @@ export type Curve = {
 };
 /** A dot at `y`, or without one a rule from top to bottom. */
 export type GraphMark = { x: number; y?: number; ink: keyof Palette; dashed?: boolean };
-export type Tick = { at: number; label: string };
+type Tick = { at: number; label: string };
 
 type Props = {
   /** Read out by screen readers. */
