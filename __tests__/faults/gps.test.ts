@@ -195,6 +195,21 @@ describe.each(BOTH)('on %s', (os) => {
   });
 });
 
+test.each([0, -10])('a stray fix that comes by both ways counts once, though %d s old', async (ageS) => {
+  await anchorFor('android');
+  await lock();
+  await lieFor(30, { metres: 20, ageS });
+  await wait(5);
+  const stray = locationOf({ metres: 45, ageS });
+  await settle(() => phone.location.watchers.forEach((watcher) => watcher(stray)));
+  expect(anchor().fix.lat).toBe(stray.coords.latitude);
+  await wait(4.6);
+  await settle(() => runTask({ data: { locations: [stray] } }));
+  expect(heard()).toEqual([]);
+  await nextFix({ metres: 45, ageS });
+  expect(loopsPlaying()).toEqual(['foghorn']);
+});
+
 describe('a locked Android has a second way in for fixes', () => {
   const lockedWatch = async (prepare) => {
     await anchorFor('android', prepare);

@@ -23,6 +23,16 @@ export const ownPosition = createStore<{
 // The task has a sampler of its own, since the screen often brings the same fix first.
 const samplers = { all: FRESH_SAMPLER, task: FRESH_SAMPLER };
 
+/** The dates of reports that came ahead of the clock. Such a report is taken as of now, so its copy would seem new. */
+let aheadTs: number[] = [];
+
+function withoutCopies(reports: Report[], now: number) {
+  const unseen = reports.filter(({ t }) => !aheadTs.includes(t));
+  const ahead = unseen.map(({ t }) => t).filter((t) => t > now);
+  aheadTs = [...aheadTs, ...ahead].filter((t) => isFresh({ t }, now));
+  return unseen;
+}
+
 function sample(name: keyof typeof samplers, reports: Report[], now: number) {
   // No fix is taken ahead of the clock, so a marker that lies ahead means that the clock was put back.
   const marker = samplers[name].lastT > now ? FRESH_SAMPLER : samplers[name];
@@ -59,7 +69,7 @@ export async function deliverFixes(given: Report[], source: Exclude<FixSource, '
     await restored();
   const now = Date.now();
   const reports = redate(given, source === 'screen', now);
-  const fixes = sample('all', reports, now);
+  const fixes = sample('all', withoutCopies(reports, now), now);
   const proof = source === 'task' && sample('task', reports, now).findLast(isUsable);
   if (proof && isFresh(proof, now)) ownPosition.setState({ taskFixT: proof.t });
   const misdated = !reports.some((report) => isFresh(report, now));
