@@ -141,3 +141,19 @@ test('a failed copy leaves no record and no file, and keeps what was typed', asy
   await tap('Save');
   expect([keptFiles().length, rowsOf('SELECT notes FROM serviceRecords')]).toEqual([1, [['New impeller']]]);
 });
+
+test.each([
+  ['moved to an earlier day', { Date: '1 May 2027', 'Engine hours': '320' }],
+  ['left with no hours', { 'Engine hours': '' }],
+])('a slip that is %s gives the meter back its own reading', async (_, correction) => {
+  await openOilChange();
+  await tap('Back');
+  await setMeter('450');
+  await tap(/^Oil/);
+  await tap('Record a service');
+  await saveForm({ 'Engine hours': '3200' });
+  expect(rowsOf('SELECT hours FROM engineMeter')).toEqual([[3200]]);
+  await tap(/3200 h/);
+  await saveForm(correction);
+  expect(rowsOf('SELECT hours FROM engineMeter')).toEqual([[450]]);
+});

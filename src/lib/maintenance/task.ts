@@ -33,16 +33,14 @@ export type EngineMeter = { hours: number; updatedAt: number };
 const readingIn = ({ doneOn, engineHours }: Work): EngineMeter | null =>
   engineHours === null ? null : { hours: engineHours, updatedAt: noonOf(doneOn).getTime() };
 
-/**
- * A record's hours are a reading of the meter too, unless the meter has been read since. If the meter came from the
- * record as it was `before`, a correction to one corrects the other.
- */
-export function meterAfter(meter: EngineMeter | null, work: Work, before: Work | null) {
+/** A record's hours are a reading of the meter too, unless the meter has been read since. */
+export function meterAfter(meter: EngineMeter | null, work: Work) {
   const reading = readingIn(work);
   if (!meter || !reading) return reading ?? meter;
-  const later = reading.hours > meter.hours && work.doneOn >= dayOf(meter.updatedAt);
-  return later || (before && isEqual(meter, readingIn(before))) ? reading : meter;
+  return reading.hours > meter.hours && work.doneOn >= dayOf(meter.updatedAt) ? reading : meter;
 }
+
+export const meterCameFrom = (meter: EngineMeter | null, work: Work) => isEqual(meter, readingIn(work));
 
 /**
  * Worked out afresh from all the records, so that their order of entry does not matter and a wrong one can be undone.

@@ -2,6 +2,7 @@ import type { Receipt } from '../../lib/maintenance/receipt';
 import {
   lastDone,
   meterAfter,
+  meterCameFrom,
   type EngineMeter,
   type MaintenanceTask,
   type ServiceRecord,
@@ -9,6 +10,10 @@ import {
   type Work,
 } from '../../lib/maintenance/task';
 import { put, read, write, type Sql } from './connection';
+import { getState, putState } from './runningState';
+
+/** The last reading typed into Engine hours, kept in case a record that displaced it is corrected. */
+const BY_HAND = 'meterByHand';
 
 const meterIn = (sql: Sql) => sql.getFirstAsync<EngineMeter>('SELECT hours, updatedAt FROM engineMeter');
 const putMeter = (sql: Sql, meter: EngineMeter) => put(sql, 'engineMeter', { ...meter, id: 'engine' });
@@ -43,7 +48,18 @@ async function refreshLastDone(sql: Sql, taskId: string) {
 }
 
 export const writeMeter = (hours: number) =>
-  write('maintenance', (sql) => putMeter(sql, { hours, updatedAt: Date.now() }));
+  write('maintenance', async (sql) => {
+    const meter = { hours, updatedAt: Date.now() };
+    await putMeter(sql, meter);
+    await putState(sql, BY_HAND, meter);
+  });
+
+async function meterAfresh(sql: Sql) {
+  const records = await sql.getAllAsync<Work>(
+    'SELECT doneOn, engineHours FROM serviceRecords ORDER BY doneOn',
+  );
+  return records.reduce(meterAfter, await getState<EngineMeter>(sql, BY_HAND));
+}
 
 export const writeTask = (terms: TaskTerms) =>
   write('maintenance', async (sql) => {
@@ -59,8 +75,10 @@ export const writeServiceRecord = (record: ServiceRecord) =>
     );
     await put(sql, 'serviceRecords', { ...record, attachments: JSON.stringify(record.attachments) });
     await refreshLastDone(sql, record.taskId);
-    const meter = meterAfter(await meterIn(sql), record, before);
-    if (meter) await putMeter(sql, meter);
+    const standing = await meterIn(sql);
+    const meter =
+      before && meterCameFrom(standing, before) ? await meterAfresh(sql) : meterAfter(standing, record);
+    await (meter ? putMeter(sql, meter) : sql.runAsync('DELETE FROM engineMeter'));
   });
 
 export const deleteRecordRow = ({ id, taskId }: ServiceRecord) =>
