@@ -90,6 +90,15 @@ describe.each(BOTH)('on %s', (os) => {
     expect([loopsPlaying(), failed(), phone.players.size]).toEqual([['foghorn'], [], 1]);
   });
 
+  test('the player held ready is reported if it fails, and another rings', async () => {
+    [...phone.players].forEach((player) => player.fail());
+    await lieFor(5);
+    expect(failed()).toEqual(['sound']);
+    await drag();
+    await lieFor(10, { metres: 50 });
+    expect([loopsPlaying(), failed()]).toEqual([['foghorn'], []]);
+  });
+
   test('a loop that takes the place of the sound held ready is not cut off', async () => {
     await call('alarms/soundTest', 'testSound', 'bell');
     await wait(1);

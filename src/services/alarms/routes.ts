@@ -123,7 +123,8 @@ export async function renewNoise(board: Board) {
 
 /** Loads the sound at arming, so that a fault shows while someone is still awake. */
 export async function readySound(sound: Sound) {
-  if (!(await succeeds(() => speaker.prepare(sound)))) report('sound', true);
+  const failed = () => report('sound', true);
+  if (!(await succeeds(() => speaker.prepare(sound, failed)))) failed();
 }
 
 /** One notification and no loop: a storm, a battery running down. */

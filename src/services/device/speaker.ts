@@ -6,8 +6,8 @@ import { SECOND_MS } from '../../lib/units/time';
 import { LOOPS } from './soundFiles';
 
 export type Speaker = {
-  /** Loads a sound ahead of need, unless one is playing. */
-  prepare: (sound: Sound) => Promise<void>;
+  /** Loads a sound ahead of need, unless one is playing. A player may fail after this has returned. */
+  prepare: (sound: Sound, onLateFailure: () => void) => Promise<void>;
   /** One loop at a time. Calling it again revives a loop that the system has paused. */
   loop: (sound: Sound) => Promise<void>;
   stop: () => void;
@@ -19,6 +19,7 @@ let loaded: { sound: Sound; player: AudioPlayer } | undefined;
 let wanted: Sound | undefined;
 /** Why a player gave up, until another is heard from. `play` itself never says. */
 let failure: string | null = null;
+let tellOfFailure: (() => void) | undefined;
 
 // All three each time: a field left out is reset, and only a mixing session may start in the background.
 const setMode = () =>
@@ -49,6 +50,7 @@ function load(sound: Sound) {
     if (error || playing) failure = error;
     // A player that has failed never plays again.
     if (error) unload();
+    if (error && !wanted) tellOfFailure?.();
     // iOS pauses when a headset drops or a call comes, and may never resume.
     if (error || !playing) revive();
   });
@@ -71,7 +73,8 @@ function play() {
 const revive = throttle(() => void attempt(play), SECOND_MS);
 
 export const speaker: Speaker = {
-  async prepare(sound) {
+  async prepare(sound, onLateFailure) {
+    tellOfFailure = onLateFailure;
     await setMode();
     load(wanted ?? sound);
   },
