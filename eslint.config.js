@@ -48,6 +48,13 @@ module.exports = defineConfig([
     files: ['src/**'],
     rules: {
       'import/no-restricted-paths': ['error', { zones }],
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: "JSXElement[openingElement.name.name!='Text'] > JSXExpressionContainer > Literal",
+          message: 'A phone draws words only inside a Text.',
+        },
+      ],
       'import/no-cycle': ['error', { ignoreExternal: true }],
       'no-restricted-imports': restrictImports({
         group: ['expo-*', '!expo-font', '!expo-status-bar', '!expo-localization'],

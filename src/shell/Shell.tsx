@@ -1,6 +1,6 @@
 import { PortalHost } from '@gorhom/portal';
 import { useFonts } from 'expo-font';
-import { useEffect } from 'react';
+import { useEffect, type PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AlarmLayer } from '../features/alarms/AlarmLayer';
@@ -25,6 +25,15 @@ import { ToastLayer } from '../ui/ToastLayer';
 import { Providers } from './Providers';
 import { storageTrouble, Trouble } from './Trouble';
 
+/** Hidden from screen readers while covered. Were it flattened until then, a phone would detach all its native views. */
+function Coverable({ covered, children }: PropsWithChildren<{ covered: boolean }>) {
+  return (
+    <View aria-hidden={covered} collapsable={false} style={styles.fill}>
+      {children}
+    </View>
+  );
+}
+
 function Screens() {
   const { restored, failure } = useStorageState();
   const underSheet = useAnySheetOpen();
@@ -41,9 +50,9 @@ function Screens() {
         <Trouble title={t('common.crash.title')} text={t('common.crash.body')} retry={retry} />
       )}
     >
-      <View aria-hidden={underSheet} style={styles.fill}>
+      <Coverable covered={underSheet}>
         <Tabs />
-      </View>
+      </Coverable>
       <WatchNews />
       <PortalHost name="root" />
     </Bulkhead>
@@ -57,12 +66,12 @@ function Layers() {
   const { top, left, right } = useSafeAreaInsets();
   return (
     <View style={[styles.fill, { marginLeft: left, marginRight: right }]}>
-      <View aria-hidden={overboard} style={styles.fill}>
-        <View aria-hidden={ringing} style={styles.fill}>
+      <Coverable covered={overboard}>
+        <Coverable covered={ringing}>
           <Screens />
-        </View>
+        </Coverable>
         <AlarmLayer />
-      </View>
+      </Coverable>
       <MobLayer />
       <QuestionLayer />
       <ToastLayer />

@@ -32,6 +32,7 @@ export function SheetFrame({ title, onClose, footer, children }: Props) {
       <View
         role="dialog"
         aria-hidden={covered}
+        collapsable={false}
         aria-label={title}
         style={[styles.sheet, { backgroundColor: page, borderColor: outline, paddingBottom: bottom }]}
       >

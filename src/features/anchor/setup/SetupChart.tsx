@@ -58,7 +58,6 @@ export function SetupChart({ setup }: { setup: Setup }) {
       onLongPress={place}
     >
       <Inline gap="xs" wrap style={{ pointerEvents: 'none' }}>
-        {' '}
         {session?.practice && <Chip tone="caution" icon="school" label={t('anchor.practice.label')} />}
         {session && !hasLapsed(session) && (
           <Chip
