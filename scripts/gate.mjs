@@ -6,13 +6,10 @@ const bytecode = process.platform === 'linux' && process.arch === 'arm64' ? '--n
 
 installPackages();
 installBrowser();
-// Each of these leaves a core idle for some of its time.
+// Two lanes of about the same length, since each step leaves a core idle for some of its time.
 await runTogether(
-  'npx prettier --check . --log-level warn',
-  'npm run -s lint',
-  'npx tsc',
+  `npx prettier --check . --log-level warn && npm run -s lint && npx tsc && ${BUILD_WEB}`,
   bundling(`--platform android --platform ios ${bytecode} --output-dir reports/phone-bundles`),
-  BUILD_WEB,
 );
 run('npx jest');
 run('npx playwright test');
