@@ -73,26 +73,30 @@ test('a field stays in view when the keyboard takes its room', async ({ app, pag
   await expect(field).toBeInViewport({ ratio: 1 });
 });
 
-test('the second tap of a double tap neither answers a question nor closes a sheet', async ({
-  app,
-  page,
-}) => {
+test('the second tap of a double tap presses nothing that has just come under it', async ({ app, page }) => {
+  /** Low on the right, where the next button lies on a small phone. */
+  async function doubleTap(name) {
+    const button = page.getByRole('button', { name, exact: true }).last();
+    await button.click({ trial: true });
+    const { x, y, width, height } = await button.boundingBox();
+    for (let taps = 0; taps < 2; taps++) {
+      await page.mouse.click(x + 0.8 * width, y + 0.7 * height);
+      await page.evaluate(() => window.databaseIdle());
+      await page.clock.runFor(200);
+    }
+  }
   await page.setViewportSize({ width: 360, height: 640 });
   await app.open();
   await dropAnchor(app);
   // So that a busy machine cannot stretch the time between the taps.
   await page.clock.pauseAt('2027-06-12T18:00:50Z');
-  for (const [name, sheet] of [
-    ['Raise anchor', 'Keep watching'],
-    ['More for the watch', 'Bedside'],
-  ]) {
-    const { x, y, width, height } = await page.getByRole('button', { name }).boundingBox();
-    for (let taps = 0; taps < 2; taps++) {
-      await page.mouse.click(x + width / 2, y + height / 2);
-      await page.clock.runFor(200);
-      await expect(page.getByRole('dialog')).toContainText(sheet);
-    }
-    await app.closeSheet();
-  }
+  await doubleTap('Raise anchor');
+  await doubleTap('Keep watching');
+  await expect(page.getByRole('dialog')).toHaveCount(0);
   await app.sees('Holding');
+  await doubleTap('More for the watch');
+  await doubleTap(/^Re-anchor/);
+  await page.clock.runFor(300);
+  await doubleTap('Re-anchor');
+  await app.sees('Not watching yet');
 });

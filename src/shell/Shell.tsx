@@ -18,8 +18,9 @@ import { FONT_FILES } from '../theme/fonts';
 import { HEADER_DP, MOB_WIDTH_DP, SPACE } from '../theme/sizes';
 import { Bulkhead } from '../ui/Bulkhead';
 import { QuestionLayer } from '../ui/confirm';
+import { DoubleTapShield } from '../ui/DoubleTapShield';
 import { ICON_FONT } from '../ui/Icon';
-import { useAnySheetOpen } from '../ui/openSheets';
+import { useTopSheet } from '../ui/openSheets';
 import { toast } from '../ui/toast';
 import { ToastLayer } from '../ui/ToastLayer';
 import { Providers } from './Providers';
@@ -36,7 +37,7 @@ function Coverable({ covered, children }: PropsWithChildren<{ covered: boolean }
 
 function Screens() {
   const { restored, failure } = useStorageState();
-  const underSheet = useAnySheetOpen();
+  const underSheet = !!useTopSheet();
   useEffect(() => {
     if (restored && failure) toast(storageTrouble(failure), { tone: 'danger' });
   }, [restored, failure]);
@@ -62,12 +63,13 @@ function Screens() {
 /** Bottom first. The alarm and the MOB button stand outside whatever the screens may do. */
 function Layers() {
   const overboard = useMob(({ incident, putAway }) => !!incident && !putAway);
-  const ringing = useAlarmBoard((board) => ringingOn(board).length > 0);
+  const ringing = useAlarmBoard((board) => ringingOn(board).length);
+  const sheet = useTopSheet();
   const { top, left, right } = useSafeAreaInsets();
   return (
     <View style={[styles.fill, { marginLeft: left, marginRight: right }]}>
       <Coverable covered={overboard}>
-        <Coverable covered={ringing}>
+        <Coverable covered={ringing > 0}>
           <Screens />
         </Coverable>
         <AlarmLayer />
@@ -75,6 +77,7 @@ function Layers() {
       <MobLayer />
       <QuestionLayer />
       <ToastLayer />
+      <DoubleTapShield layers={`${sheet} ${ringing} ${overboard}`} />
       <View style={[styles.mob, { top }]}>
         <MobButton />
       </View>

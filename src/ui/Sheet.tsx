@@ -6,7 +6,6 @@ import { t } from '../i18n';
 import { COLUMN_DP, CORNER, HEADER_DP, SPACE } from '../theme/sizes';
 import { usePalette } from '../theme/theme';
 import { IconButton } from './Button';
-import { DoubleTapShield } from './DoubleTapShield';
 import { useSheetCovered } from './openSheets';
 import { Footer, Scroll } from './Page';
 import { Inline } from './Stack';
@@ -46,7 +45,6 @@ export function SheetFrame({ title, onClose, footer, children }: Props) {
         <Scroll>{children}</Scroll>
         {!!footer && <Footer>{footer}</Footer>}
       </View>
-      <DoubleTapShield />
     </KeyboardAvoidingView>
   );
 }

@@ -6,7 +6,7 @@ import { create } from 'zustand';
 
 const useOpenSheets = create<{ ids: string[] }>(() => ({ ids: [] }));
 
-export const useAnySheetOpen = () => useOpenSheets(({ ids }) => ids.length > 0);
+export const useTopSheet = () => useOpenSheets(({ ids }) => ids.at(-1));
 
 /** Counts a sheet as open while it is mounted. True while a later one covers it. */
 export function useSheetCovered() {
