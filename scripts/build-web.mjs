@@ -1,4 +1,4 @@
-import { BUILD_WEB, installPackages, run } from './support/run.mjs';
+import { bundlingWeb, installPackages, run } from './support/run.mjs';
 
 installPackages();
-run(BUILD_WEB);
+run(bundlingWeb());

@@ -1,7 +1,7 @@
-import { BUILD_WEB, installPackages, run } from './support/run.mjs';
+import { bundlingWeb, installPackages, run } from './support/run.mjs';
 
 installPackages();
-run(BUILD_WEB);
+run(bundlingWeb());
 // Only now are the packages there to import.
 const { serveWeb } = await import('./support/serve.mjs');
 // A browser keeps the app's records by port, so the port stays the same.

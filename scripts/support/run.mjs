@@ -30,7 +30,8 @@ export function installPackages() {
 }
 
 /** Left to itself, Metro uses only one core of two. */
-export const bundling = (options) =>
-  `npx expo export --max-workers ${Math.min(4, availableParallelism())} ${options}`;
+export const CORES = Math.min(4, availableParallelism());
 
-export const BUILD_WEB = bundling('--platform web --output-dir dist');
+export const bundling = (options, workers) => `npx expo export --max-workers ${workers} ${options}`;
+
+export const bundlingWeb = (workers = CORES) => bundling('--platform web --output-dir dist', workers);
