@@ -32,6 +32,6 @@ export function installPackages() {
 /** Left to itself, Metro uses only one core of two. */
 export const CORES = Math.min(4, availableParallelism());
 
-export const bundling = (options, workers) => `npx expo export --max-workers ${workers} ${options}`;
+export const bundling = (options, workers = CORES) => `npx expo export --max-workers ${workers} ${options}`;
 
-export const bundlingWeb = (workers = CORES) => bundling('--platform web --output-dir dist', workers);
+export const bundlingWeb = (workers) => bundling('--platform web --output-dir dist', workers);
