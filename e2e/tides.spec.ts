@@ -61,3 +61,18 @@ test('Brest on the day the clocks go forward, from New York: 23 hours to drag al
   await page.mouse.up();
   await expect(curve).toHaveAttribute('aria-valuetext', /m at 00:00$/);
 });
+
+test('a tap holds when the words under the finger are replaced', async ({ app, page }) => {
+  let release;
+  const pressed = new Promise((done) => (release = done));
+  await page.route(/\/ports-\w+\.js/, (route) => pressed.then(() => route.fallback()));
+  await app.open({ settings: { favouritePortId: BREST } });
+  await app.sees('47°30.000′N');
+  const words = page.getByText(/^Loading/);
+  await words.hover({ force: true });
+  await page.mouse.down();
+  release();
+  await expect(words).toHaveCount(0);
+  await page.mouse.up();
+  await app.sees('Saturday 12 June 2027');
+});

@@ -1,5 +1,5 @@
 import { useRef } from 'react';
-import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 import { PRESSED_OPACITY, TOUCH_DP } from '../theme/sizes';
 import { showFailure } from './attempt';
 
@@ -29,10 +29,16 @@ export function Touchable({ onPress, style, disabled, role = 'button', ...rest }
       disabled={disabled}
       onPress={() => void press()}
       style={({ pressed }) => [
-        { minHeight: TOUCH_DP, minWidth: TOUCH_DP, opacity: disabled ? 0.45 : pressed ? PRESSED_OPACITY : 1 },
+        styles.target,
+        { opacity: disabled ? 0.45 : pressed ? PRESSED_OPACITY : 1 },
         style,
       ]}
       {...rest}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  // A touch that lands on the contents is lost if they are replaced before the finger lifts.
+  target: { minHeight: TOUCH_DP, minWidth: TOUCH_DP, pointerEvents: 'box-only' },
+});
