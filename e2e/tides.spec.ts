@@ -9,7 +9,16 @@ const minutesOf = (row) => {
   const [, hours, minutes] = /(\d\d):(\d\d)/.exec(row);
   return 60 * hours + Number(minutes);
 };
-const openTides = (page) => page.getByRole('button', { name: /Next tides/ }).click();
+
+/** The cards above the tides grow as their first readings come. */
+async function homeFilled(app) {
+  for (const words of ['47°30.000′N', '0 overdue', 'No pressure sensor']) await app.sees(words);
+}
+
+async function openTides(app) {
+  await homeFilled(app);
+  await app.tap(/^Next tides/);
+}
 
 test.use({ timezoneId: 'America/New_York' });
 
@@ -23,7 +32,7 @@ test('check 6: UTC shifts the table by the zone offset; the ports load only when
   await app.sees('Choose a port and star it');
   expect(loads).toEqual([]);
 
-  await openTides(page);
+  await openTides(app);
   await app.type('Port or country', 'st malo');
   await page.getByRole('button', { name: /^Saint-Malo/ }).click();
   await app.sees('Local, UTC+2');
@@ -46,7 +55,7 @@ test('Brest on the day the clocks go forward, from New York: 23 hours to drag al
   page,
 }) => {
   await app.open({ settings: { favouritePortId: BREST }, time: '2027-03-28T10:00:00Z' });
-  await openTides(page);
+  await openTides(app);
   await app.sees('this day has 23 hours');
   const curve = page.getByRole('slider', { name: 'Height through the day' });
   await expect(curve).toHaveAttribute('aria-valuetext', /m at 12:0\d$/);
@@ -67,7 +76,7 @@ test('a tap holds when the words under the finger are replaced', async ({ app, p
   const pressed = new Promise((done) => (release = done));
   await page.route(/\/ports-\w+\.js/, (route) => pressed.then(() => route.fallback()));
   await app.open({ settings: { favouritePortId: BREST } });
-  await app.sees('47°30.000′N');
+  await homeFilled(app);
   const words = page.getByText(/^Loading/);
   await words.hover({ force: true });
   await page.mouse.down();
