@@ -1,4 +1,5 @@
 import { expect, test } from './support/app';
+import { starting } from './support/cruise';
 
 const BREST = 'ticon/brest-3-fra-refmar';
 const rowsOf = (page) =>
@@ -17,7 +18,7 @@ async function homeFilled(app) {
 
 async function openTides(app) {
   await homeFilled(app);
-  await app.tap(/^Next tides/);
+  await app.tap(starting('Next tides'));
 }
 
 test.use({ timezoneId: 'America/New_York' });
